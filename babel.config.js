@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      { moduleName: '@env', allowlist: ['GEOCODER_URL'] },
+    ],
+    ['module-resolver', { alias: { src: './src' } }],
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};
