@@ -1,0 +1,3 @@
+// Hermes implements these globals natively, but React Native's types omit them.
+declare function atob(base64: string): string;
+declare function btoa(binaryString: string): string;

@@ -1,0 +1,14 @@
+/** `1 photo`, `6 photos` */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinParts(parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Replaces each run of white space, line breaks included, with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
