@@ -3,7 +3,7 @@ module.exports = {
   plugins: [
     [
       'module:react-native-dotenv',
-      { moduleName: '@env', allowlist: ['GEOCODER_URL'] },
+      { moduleName: '@env', allowlist: ['GEOCODER_URL'], quiet: true },
     ],
     ['module-resolver', { alias: { src: './src' } }],
     // The worklets plugin must be last.
