@@ -1,0 +1,25 @@
+import { Platform } from 'react-native';
+
+export function setPlatform(os: string, version?: number): void {
+  Object.defineProperty(Platform, 'OS', { value: os, configurable: true });
+  Object.defineProperty(Platform, 'Version', {
+    value: version,
+    configurable: true,
+  });
+}
+
+export function createNativeError(code: string, message: string): Error {
+  return Object.assign(new Error(message), { code });
+}
+
+export function createDeferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
+export function flushPromises(): Promise<void> {
+  return new Promise(jest.requireActual('timers').setImmediate);
+}
