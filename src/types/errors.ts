@@ -12,3 +12,38 @@ export class MissingFileError extends Error {
 export class GeocoderUnreachableError extends Error {
   name = 'GeocoderUnreachableError';
 }
+
+/** The user cancelled the job. */
+export class CancelledError extends Error {
+  name = 'CancelledError';
+}
+
+export type LogoRefusalReason =
+  | 'unsupportedFormat'
+  | 'empty'
+  | 'truncated'
+  | 'unreadable'
+  | 'tooManyBytes'
+  | 'tooManyPixels'
+  | 'blank';
+
+export class LogoRefusedError extends Error {
+  name = 'LogoRefusedError';
+  reason: LogoRefusalReason;
+
+  constructor(reason: LogoRefusalReason, detail: string) {
+    super(`Logo refused as ${reason}: ${detail}`);
+    this.reason = reason;
+  }
+}
+
+export class ReportPhotoMissingError extends Error {
+  name = 'ReportPhotoMissingError';
+  /** 1-based position in the report. */
+  photoNumber: number;
+
+  constructor(photoNumber: number) {
+    super(`No image file for report photo: photoNumber=${photoNumber}`);
+    this.photoNumber = photoNumber;
+  }
+}

@@ -3,6 +3,7 @@ export * from './documents';
 export * from './errors';
 export * from './geometry';
 export * from './images';
+export * from './jobs';
 export * from './location';
 export * from './navigation';
 export * from './records';

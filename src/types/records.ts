@@ -23,6 +23,7 @@ export type ClockFormat = (typeof CLOCK_FORMATS)[number];
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type PaperSize = (typeof PAPER_SIZES)[number];
 export type LogoBackground = (typeof LOGO_BACKGROUNDS)[number];
+export type ResolvedLogoBackground = Exclude<LogoBackground, 'auto'>;
 export type AddressState = (typeof ADDRESS_STATES)[number];
 /** `draft` means that the PDF is absent or outdated. */
 export type ReportState = (typeof REPORT_STATES)[number];
@@ -49,6 +50,8 @@ export interface LogoSettings {
   /** The trimmed logo without a background. */
   logoSourceUri: RelativePath | null;
   logoBackground: LogoBackground;
+  /** What `auto` means for this logo. It depends on the margins, which the trimmed source has lost. */
+  logoAutoBackground: ResolvedLogoBackground;
   /** Width divided by height of the image at `logoUri`. */
   logoAspectRatio: number | null;
   /** `#RRGGBB`, with a contrast of at least 4.5:1 against white. */
@@ -131,4 +134,9 @@ export interface GeocodeCacheEntry {
   key: string;
   address: string;
   fetchedAt: string;
+}
+
+/** Lists the files of an unfinished change, so that a restart can remove those that no record refers to. */
+export interface FileJournalEntry {
+  paths: RelativePath[];
 }

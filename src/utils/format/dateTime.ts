@@ -18,7 +18,8 @@ function formatZonedTime(time: ZonedTime, pattern: string): string {
   return dayjs.utc(time.timeMs + time.offsetMin * MINUTE_MS).format(pattern);
 }
 
-function formatUtcOffset(offsetMin: number): string {
+/** `-05:00` */
+export function formatUtcOffset(offsetMin: number): string {
   const sign = offsetMin < 0 ? '-' : '+';
   return sign + dayjs.utc(Math.abs(offsetMin) * MINUTE_MS).format('HH:mm');
 }
@@ -50,6 +51,11 @@ export function formatTimeOfDay(time: ZonedTime, clock: ClockFormat): string {
 /** `2027-01-08_14-03-22` */
 export function formatFileTimestamp(time: ZonedTime): string {
   return formatZonedTime(time, 'YYYY-MM-DD_HH-mm-ss');
+}
+
+/** `2027:01:08 14:03:22` */
+export function formatExifDateTime(time: ZonedTime): string {
+  return formatZonedTime(time, 'YYYY:MM:DD HH:mm:ss');
 }
 
 /** Days from 1970-01-01 to the calendar date of `time`. */

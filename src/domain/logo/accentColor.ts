@@ -1,0 +1,83 @@
+import { formatHexColor, getContrastRatio, type Rgb } from 'src/domain/color';
+import { NEUTRAL_ACCENT_COLOR } from './logoRules';
+import {
+  ALPHA_OFFSET,
+  BYTES_PER_PIXEL,
+  MIN_COLORED_ALPHA,
+  readColor,
+  type Pixels,
+} from './pixels';
+
+const WHITE: Rgb = [255, 255, 255];
+const MIN_TEXT_CONTRAST = 4.5;
+const DARKENING_FACTOR = 0.97;
+const SAMPLE_STEP_PX = 3;
+/** The difference between the largest and the smallest channel. */
+const MIN_CHROMA = 48;
+/** Compression noise around a neutral logo stays below this fraction of its visible pixels. */
+const MIN_SATURATED_FRACTION = 0.01;
+const HISTOGRAM_BIN_WIDTH = 32;
+
+function sampleVisibleColors({ data, width, height }: Pixels): Rgb[] {
+  const colors: Rgb[] = [];
+  for (let y = 0; y < height; y += SAMPLE_STEP_PX) {
+    for (let x = 0; x < width; x += SAMPLE_STEP_PX) {
+      const offset = (y * width + x) * BYTES_PER_PIXEL;
+      if (data[offset + ALPHA_OFFSET] >= MIN_COLORED_ALPHA) {
+        colors.push(readColor(data, offset));
+      }
+    }
+  }
+  return colors;
+}
+
+function isSaturated([red, green, blue]: Rgb): boolean {
+  return Math.max(red, green, blue) - Math.min(red, green, blue) >= MIN_CHROMA;
+}
+
+function getHistogramKey(color: Rgb): number {
+  return color.reduce(
+    (key, channel) => key * 256 + Math.floor(channel / HISTOGRAM_BIN_WIDTH),
+    0,
+  );
+}
+
+/** Returns the mean colour of the fullest histogram bin. */
+function findDominantColor(colors: Rgb[]): Rgb {
+  const bins = new Map<number, Rgb[]>();
+  for (const color of colors) {
+    const key = getHistogramKey(color);
+    const bin = bins.get(key) ?? [];
+    bin.push(color);
+    bins.set(key, bin);
+  }
+  const [fullestBin] = Array.from(bins.values()).sort(
+    (first, second) => second.length - first.length,
+  );
+  const getMeanChannel = (index: number): number =>
+    Math.round(
+      fullestBin.reduce((sum, color) => sum + color[index], 0) /
+        fullestBin.length,
+    );
+  return [getMeanChannel(0), getMeanChannel(1), getMeanChannel(2)];
+}
+
+function darkenForWhiteText(color: Rgb): Rgb {
+  let darkenedColor = color;
+  while (getContrastRatio(darkenedColor, WHITE) < MIN_TEXT_CONTRAST) {
+    darkenedColor = darkenedColor.map(channel =>
+      Math.floor(channel * DARKENING_FACTOR),
+    ) as Rgb;
+  }
+  return darkenedColor;
+}
+
+/** Returns the logo's dominant saturated colour as `#RRGGBB`, dark enough to carry white text. */
+export function findAccentColor(pixels: Pixels): string {
+  const visibleColors = sampleVisibleColors(pixels);
+  const saturatedColors = visibleColors.filter(isSaturated);
+  if (saturatedColors.length <= visibleColors.length * MIN_SATURATED_FRACTION) {
+    return NEUTRAL_ACCENT_COLOR;
+  }
+  return formatHexColor(darkenForWhiteText(findDominantColor(saturatedColors)));
+}
