@@ -1,0 +1,127 @@
+import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import { limitLongEdge } from 'src/domain/geometry';
+import type { ExifFields } from 'src/domain/stamp/exifFields';
+import { getLogoRect } from 'src/domain/stamp/stampLayout';
+import type { Services, Size, StampLine } from 'src/types';
+import { buildExifPayload } from '../exif/buildExifPayload';
+import { extractIccSegments, insertJpegMetadata } from '../jpegSegments';
+import {
+  FILTER_MODE_LINEAR,
+  IMAGE_FORMAT_JPEG,
+  MIPMAP_MODE_NONE,
+} from '../skiaEnums';
+import {
+  createRect,
+  createSurface,
+  drawImageSmoothly,
+  encodeSurface,
+  getImageSize,
+  loadImage,
+} from '../skiaImages';
+import { drawStampBand } from './drawStampBand';
+import { createStampFonts, type StampFonts } from './stampFonts';
+
+const MAX_LONG_EDGE_PX = 4096;
+const JPEG_QUALITY = 90;
+/** Cameras write the ICC profile after EXIF and XMP segments of at most 64 kB each. */
+const ICC_SEARCH_BYTES = 512 * 1024;
+
+export interface StampRequest {
+  originalPath: string;
+  logoPath: string | null;
+  lines: StampLine[];
+  exifFields: ExifFields;
+}
+
+export interface StampRenderer {
+  /** Returns an upright JPEG as base64. */
+  renderStampedImage(request: StampRequest): Promise<string>;
+}
+
+export function createStampRenderer({
+  graphics,
+  fonts,
+  fileSystem,
+}: Services): StampRenderer {
+  const { skia } = graphics;
+  let cachedFonts: StampFonts | null = null;
+  let cachedSurface: SkSurface | null = null;
+
+  /**
+   * On a phone, dispose() frees a surface only once its canvas is garbage collected, which can be
+   * many photos later. So one surface is reused, and it grows to hold both orientations.
+   */
+  function getSurface(size: Size): SkSurface {
+    const width = Math.max(size.width, cachedSurface?.width() ?? 0);
+    const height = Math.max(size.height, cachedSurface?.height() ?? 0);
+    if (cachedSurface?.width() !== width || cachedSurface.height() !== height) {
+      cachedSurface = createSurface(skia, { width, height });
+    }
+    return cachedSurface;
+  }
+
+  function drawImages(
+    surface: SkSurface,
+    size: Size,
+    original: SkImage,
+    logo: SkImage | null,
+  ): void {
+    const canvas = surface.getCanvas();
+    // Without this, the previous photo would show through an original that decodes only partly.
+    canvas.clear(skia.Color('black'));
+    canvas.drawImageRectOptions(
+      original,
+      createRect(getImageSize(original)),
+      createRect(size),
+      FILTER_MODE_LINEAR,
+      MIPMAP_MODE_NONE,
+    );
+    if (logo) {
+      drawImageSmoothly(
+        canvas,
+        logo,
+        getLogoRect(size, logo.width() / logo.height()),
+      );
+    }
+  }
+
+  async function readIccSegments(path: string): Promise<string> {
+    return graphics.shouldCopyIccProfile
+      ? extractIccSegments(
+          atob(await fileSystem.readBase64(path, ICC_SEARCH_BYTES)),
+        )
+      : '';
+  }
+
+  return {
+    async renderStampedImage({ originalPath, logoPath, lines, exifFields }) {
+      cachedFonts ??= createStampFonts(skia, await fonts.loadStampFonts());
+      const original = await loadImage(graphics, originalPath);
+      let logo: SkImage | null = null;
+      try {
+        logo = logoPath === null ? null : await loadImage(graphics, logoPath);
+        const iccSegments = await readIccSegments(originalPath);
+
+        const size = limitLongEdge(getImageSize(original), MAX_LONG_EDGE_PX);
+        const surface = getSurface(size);
+        drawImages(surface, size, original, logo);
+        drawStampBand(skia, surface.getCanvas(), cachedFonts, lines, size);
+
+        const jpegBase64 = encodeSurface(
+          surface,
+          size,
+          IMAGE_FORMAT_JPEG,
+          JPEG_QUALITY,
+        );
+        return insertJpegMetadata(
+          jpegBase64,
+          buildExifPayload(exifFields, size, iccSegments !== ''),
+          iccSegments,
+        );
+      } finally {
+        original.dispose();
+        logo?.dispose();
+      }
+    },
+  };
+}
