@@ -1,0 +1,76 @@
+import { hasUnreadableRecords } from 'src/store';
+import type { RelativePath } from 'src/types';
+import type { AppContext } from '../appContext';
+import { getPhotoPaths, isLogoPath, resolvePath } from './paths';
+
+function selectUnreferencedPaths(
+  { stores }: AppContext,
+  paths: RelativePath[],
+): RelativePath[] {
+  const candidates = new Set<RelativePath | null>(paths);
+  const keepPath = (path: RelativePath | null): boolean =>
+    candidates.delete(path);
+
+  const { logoUri, logoSourceUri } = stores.settings.get();
+  [logoUri, logoSourceUri].forEach(keepPath);
+  stores.photos
+    .getAll()
+    .forEach(photo => getPhotoPaths(photo).forEach(keepPath));
+  stores.reports.getAll().forEach(report => keepPath(report.pdfUri));
+  if (hasUnreadableRecords(stores)) {
+    // Logos are the only files that records share, so an unreadable record may refer to any of them.
+    paths.filter(isLogoPath).forEach(keepPath);
+  }
+  return paths.filter(path => candidates.has(path));
+}
+
+async function closeJournalEntry(
+  context: AppContext,
+  entryId: string,
+  paths: RelativePath[],
+): Promise<void> {
+  const { fileSystem, logger } = context.services;
+  try {
+    for (const path of selectUnreferencedPaths(context, paths)) {
+      await fileSystem.removePath(resolvePath(context, path));
+    }
+    context.stores.fileJournal.remove([entryId]);
+  } catch (error) {
+    logger.logError(
+      `File clean-up is deferred to the next launch: entryId=${entryId}`,
+      error,
+    );
+  }
+}
+
+/**
+ * Runs `change`, which writes new files first and records last, then removes each of `paths` that
+ * no record refers to: the replaced files after a success, the new files after a failure. `paths`
+ * are journalled first, so the next launch does the same after a crash. No other code removes a
+ * file from the document directory.
+ */
+export async function runFileTransaction<T>(
+  context: AppContext,
+  paths: (RelativePath | null)[],
+  change: () => T | Promise<T>,
+): Promise<T> {
+  const entryId = context.services.createId();
+  const distinctPaths = Array.from(new Set(paths)).filter(
+    path => path !== null,
+  );
+  context.stores.fileJournal.save(entryId, { paths: distinctPaths });
+  try {
+    return await change();
+  } finally {
+    await closeJournalEntry(context, entryId, distinctPaths);
+  }
+}
+
+export async function closeInterruptedTransactions(
+  context: AppContext,
+): Promise<void> {
+  for (const [entryId, { paths }] of context.stores.fileJournal.state.getState()
+    .records) {
+    await closeJournalEntry(context, entryId, paths);
+  }
+}

@@ -1,0 +1,54 @@
+import type { Photo, RelativePath } from 'src/types';
+import type { AppContext } from '../appContext';
+
+const FILE_EXTENSIONS = {
+  originals: 'jpg',
+  stamped: 'jpg',
+  thumbnails: 'jpg',
+  logos: 'png',
+  reports: 'pdf',
+};
+
+/** Every version of a file gets a new name, so no write replaces a file and no image cache is stale. */
+export async function allocateFilePath(
+  context: AppContext,
+  directory: keyof typeof FILE_EXTENSIONS,
+): Promise<RelativePath> {
+  await context.services.fileSystem.makeDirectory(
+    resolvePath(context, directory),
+  );
+  return `${directory}/${context.services.createId()}.${
+    FILE_EXTENSIONS[directory]
+  }`;
+}
+
+export function resolvePath(context: AppContext, path: RelativePath): string {
+  return `${context.services.fileSystem.documentDirectory}/${path}`;
+}
+
+/** Returns the absolute path, or null when `path` is null or its file is missing. */
+export async function resolveExistingPath(
+  context: AppContext,
+  path: RelativePath | null,
+): Promise<string | null> {
+  if (path === null) {
+    return null;
+  }
+  const absolutePath = resolvePath(context, path);
+  return (await context.services.fileSystem.exists(absolutePath))
+    ? absolutePath
+    : null;
+}
+
+export function isLogoPath(path: RelativePath): boolean {
+  return path.startsWith('logos/');
+}
+
+export function getPhotoPaths(photo: Photo): (RelativePath | null)[] {
+  return [
+    photo.originalUri,
+    photo.stampedUri,
+    photo.thumbnailUri,
+    photo.logoUri,
+  ];
+}

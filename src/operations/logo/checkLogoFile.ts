@@ -1,0 +1,34 @@
+import {
+  LOGO_SIZE_LIMIT_BYTES,
+  MAX_LOGO_PIXEL_COUNT,
+} from 'src/domain/logo/logoRules';
+import { inspectImage } from 'src/imaging/imageHeader';
+import { LogoRefusedError } from 'src/types';
+import type { AppContext } from '../appContext';
+
+/** Rejects with LogoRefusedError unless the file is a whole PNG or JPEG within the limits. It decodes no pixels. */
+export async function checkLogoFile(
+  context: AppContext,
+  path: string,
+): Promise<void> {
+  const { fileSystem } = context.services;
+  const sizeBytes = await fileSystem.getSizeBytes(path);
+  if (sizeBytes === 0) {
+    throw new LogoRefusedError('empty', 'sizeBytes=0');
+  }
+  if (sizeBytes >= LOGO_SIZE_LIMIT_BYTES) {
+    throw new LogoRefusedError('tooManyBytes', `sizeBytes=${sizeBytes}`);
+  }
+
+  const inspection = inspectImage(atob(await fileSystem.readBase64(path)));
+  if (inspection.status !== 'complete') {
+    throw new LogoRefusedError(inspection.status, `sizeBytes=${sizeBytes}`);
+  }
+  const { width, height } = inspection.size;
+  if (width * height > MAX_LOGO_PIXEL_COUNT) {
+    throw new LogoRefusedError(
+      'tooManyPixels',
+      `width=${width}, height=${height}`,
+    );
+  }
+}
