@@ -1,0 +1,20 @@
+import { capturePhoto } from 'src/operations/photos/capturePhoto';
+import { shareReport } from 'src/operations/reports/shareReport';
+import { createLogoPng } from '../support/images';
+import {
+  createTestContext,
+  generateTestReport,
+  setLogo,
+} from '../support/testContext';
+
+it('logs no error from logo import to shared report', async () => {
+  const context = await createTestContext();
+
+  await setLogo(context, await createLogoPng());
+  const report = await generateTestReport(context, [
+    await capturePhoto(context),
+  ]);
+  await shareReport(context, report.id);
+
+  expect(context.services.logger.entries).toEqual([]);
+});
