@@ -11,6 +11,9 @@ export interface RecordStore<T> {
   getMany(ids: string[]): T[];
   getAll(): T[];
   save(id: string, record: T): void;
+  /** Changes the record in memory only, for a change that must show although `save` failed. */
+  publish(id: string, record: T): void;
+  /** Skips ids that do not exist or are unreadable. */
   remove(ids: string[]): void;
 }
 
@@ -50,9 +53,16 @@ export function createRecordStore<T>(
     records: storedRecords as ReadonlyMap<string, T>,
   }));
 
+  function publish(id: string, record: T): void {
+    state.setState(({ records }) => ({
+      records: new Map(records).set(id, record),
+    }));
+  }
+
   return {
     state,
     unreadableIds,
+    publish,
     get: id => state.getState().records.get(id),
     getMany: ids =>
       ids
@@ -66,21 +76,25 @@ export function createRecordStore<T>(
           `An unreadable record must not be overwritten: key=${keyPrefix}${id}`,
         );
       }
-      storage.setString(
-        keyPrefix + id,
-        JSON.stringify({ schemaVersion: SCHEMA_VERSION, record }),
-      );
-      state.setState(({ records }) => ({
-        records: new Map(records).set(id, record),
-      }));
+      const json = JSON.stringify({ schemaVersion: SCHEMA_VERSION, record });
+      // JSON drops `undefined` and turns NaN into null, so the check reads the serialised form.
+      if (parseRecord(json, isRecord) === null) {
+        throw new Error(
+          `The record would be unreadable at the next launch: key=${keyPrefix}${id}`,
+        );
+      }
+      storage.setString(keyPrefix + id, json);
+      publish(id, record);
     },
 
     remove(ids) {
       const records = new Map(state.getState().records);
       try {
         for (const id of ids) {
-          storage.removeKey(keyPrefix + id);
-          records.delete(id);
+          if (records.has(id)) {
+            storage.removeKey(keyPrefix + id);
+            records.delete(id);
+          }
         }
       } finally {
         state.setState({ records });
