@@ -1,13 +1,21 @@
 import { hasUnreadableRecords } from 'src/store';
 import type { RelativePath } from 'src/types';
 import type { AppContext } from '../appContext';
-import { getPhotoPaths, isLogoPath, resolvePath } from './paths';
+import {
+  getPhotoPaths,
+  isLogoPath,
+  isStoredFilePath,
+  resolvePath,
+} from './paths';
 
 function selectUnreferencedPaths(
   { stores }: AppContext,
   paths: RelativePath[],
 ): RelativePath[] {
-  const candidates = new Set<RelativePath | null>(paths);
+  // removePath is recursive, so a damaged path such as '' would remove a whole directory.
+  const candidates = new Set<RelativePath | null>(
+    paths.filter(isStoredFilePath),
+  );
   const keepPath = (path: RelativePath | null): boolean =>
     candidates.delete(path);
 
@@ -22,6 +30,22 @@ function selectUnreferencedPaths(
     paths.filter(isLogoPath).forEach(keepPath);
   }
   return paths.filter(path => candidates.has(path));
+}
+
+/** The entry only prevents unreferenced files, so its failure must not stop a deletion on a full disk. */
+function openJournalEntry(
+  context: AppContext,
+  entryId: string,
+  paths: RelativePath[],
+): void {
+  try {
+    context.stores.fileJournal.save(entryId, { paths });
+  } catch (error) {
+    context.services.logger.logError(
+      `The transaction runs without a journal entry: entryId=${entryId}`,
+      error,
+    );
+  }
 }
 
 async function closeJournalEntry(
@@ -58,7 +82,7 @@ export async function runFileTransaction<T>(
   const distinctPaths = Array.from(new Set(paths)).filter(
     path => path !== null,
   );
-  context.stores.fileJournal.save(entryId, { paths: distinctPaths });
+  openJournalEntry(context, entryId, distinctPaths);
   try {
     return await change();
   } finally {
@@ -69,8 +93,8 @@ export async function runFileTransaction<T>(
 export async function closeInterruptedTransactions(
   context: AppContext,
 ): Promise<void> {
-  for (const [entryId, { paths }] of context.stores.fileJournal.state.getState()
-    .records) {
+  const { records } = context.stores.fileJournal.state.getState();
+  for (const [entryId, { paths }] of records) {
     await closeJournalEntry(context, entryId, paths);
   }
 }

@@ -5,11 +5,16 @@ export const CAPTURE_FREE_BYTES = 100_000_000;
 /** Less than a capture needs, so a phone that is too full for new photos can still send its old ones. */
 export const PROCESSING_FREE_BYTES = 25_000_000;
 
-async function assertFreeSpace(
+/** An unknown free space passes, so that a failing query never costs a photo. */
+export async function assertFreeSpace(
   context: AppContext,
   requiredBytes: number,
 ): Promise<void> {
-  const freeBytes = await context.services.fileSystem.getFreeBytes();
+  const { fileSystem, logger } = context.services;
+  const freeBytes = await fileSystem.getFreeBytes().catch(error => {
+    logger.logError('getFreeBytes failed', error);
+    return Infinity;
+  });
   if (freeBytes < requiredBytes) {
     throw new StorageFullError(
       `Too little free space: freeBytes=${freeBytes}, requiredBytes=${requiredBytes}`,

@@ -9,6 +9,8 @@ const FILE_EXTENSIONS = {
   reports: 'pdf',
 };
 
+const STORED_FILE_PATH_PATTERN = /^[a-z]+\/[\w-]+\.(jpg|png|pdf)$/;
+
 /** Every version of a file gets a new name, so no write replaces a file and no image cache is stale. */
 export async function allocateFilePath(
   context: AppContext,
@@ -38,6 +40,11 @@ export async function resolveExistingPath(
   return (await context.services.fileSystem.exists(absolutePath))
     ? absolutePath
     : null;
+}
+
+/** True when `path` has the form that `allocateFilePath` returns. */
+export function isStoredFilePath(path: RelativePath): boolean {
+  return STORED_FILE_PATH_PATTERN.test(path);
 }
 
 export function isLogoPath(path: RelativePath): boolean {

@@ -1,6 +1,7 @@
 import type { ResizedImage, ResizeOptions } from 'src/types';
 import type { AppContext } from '../appContext';
 import { PROCESSING_FREE_BYTES, runWithFreeSpace } from './freeSpace';
+import { removeTemporaryPath } from './temporaryPath';
 
 /** Passes a temporary resized copy of the image at `path` to `consume`, then removes the copy. */
 export function runWithResizedImage<T>(
@@ -9,13 +10,13 @@ export function runWithResizedImage<T>(
   options: ResizeOptions,
   consume: (image: ResizedImage) => Promise<T>,
 ): Promise<T> {
-  const { imageResizer, fileSystem } = context.services;
+  const { imageResizer } = context.services;
   return runWithFreeSpace(context, PROCESSING_FREE_BYTES, async () => {
     const image = await imageResizer.resizeImage(path, options);
     try {
       return await consume(image);
     } finally {
-      await fileSystem.removePath(image.path);
+      await removeTemporaryPath(context, image.path);
     }
   });
 }

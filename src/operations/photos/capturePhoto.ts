@@ -7,20 +7,20 @@ import type { AppContext } from '../appContext';
 import { runFileTransaction } from '../files/fileTransaction';
 import { CAPTURE_FREE_BYTES, runWithFreeSpace } from '../files/freeSpace';
 import { allocateFilePath, resolvePath } from '../files/paths';
+import { removeTemporaryPath } from '../files/temporaryPath';
 import { waitForDelay } from '../time';
 import { createThumbnail } from './createThumbnail';
 import { restampPhoto } from './restampPhoto';
 import { snapshotStampContent } from './snapshotStampContent';
-import { getPhoto } from './updatePhoto';
 
 const ADDRESS_TIMEOUT_MS = 1000;
 
-/** Takes the picture and stores it unstamped. Resolves with the photo's id. */
+/** Takes the picture and stores it unstamped. */
 async function saveOriginal(
   context: AppContext,
   content: StampContent,
   flashMode: FlashMode,
-): Promise<string> {
+): Promise<Photo> {
   const { camera, fileSystem, graphics } = context.services;
   const temporaryPath = await camera.takePhoto(flashMode);
   try {
@@ -45,9 +45,9 @@ async function saveOriginal(
       );
       context.stores.photos.save(photo.id, photo);
     });
-    return photo.id;
+    return photo;
   } catch (error) {
-    await fileSystem.removePath(temporaryPath);
+    await removeTemporaryPath(context, temporaryPath);
     throw error;
   }
 }
@@ -88,12 +88,14 @@ export function capturePhoto(
       waitForDelay(clock, ADDRESS_TIMEOUT_MS),
     ]);
 
-    const photoId = await saving;
+    const unstampedPhoto = await saving;
+    const photoId = unstampedPhoto.id;
     await createThumbnail(context, photoId);
     await addressOrTimeout;
     await restampPhoto(context, photoId).catch(error =>
       logger.logError(`Stamping failed: photoId=${photoId}`, error),
     );
-    return getPhoto(context, photoId);
+    // The Gallery can delete the photo before its stamp is drawn.
+    return context.stores.photos.get(photoId) ?? unstampedPhoto;
   });
 }

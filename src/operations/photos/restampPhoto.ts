@@ -69,6 +69,7 @@ export async function restampOutdatedPhotos(
   const photos = context.stores.photos
     .getMany(photoIds)
     .filter(isStampOutdated);
+  let restampedCount = 0;
   let failedCount = 0;
   for (const [index, photo] of photos.entries()) {
     throwIfAborted(signal);
@@ -79,6 +80,9 @@ export async function restampOutdatedPhotos(
     });
     try {
       await restampPhoto(context, photo.id);
+      if (context.stores.photos.get(photo.id)) {
+        restampedCount++;
+      }
     } catch (error) {
       if (error instanceof StorageFullError) {
         throw error;
@@ -90,7 +94,7 @@ export async function restampOutdatedPhotos(
       failedCount++;
     }
   }
-  return { restampedCount: photos.length - failedCount, failedCount };
+  return { restampedCount, failedCount };
 }
 
 /** Runs `job` on a photo whose stamped file exists and is up to date. Resolves with null when the photo was deleted. */

@@ -3,6 +3,7 @@ import type { JobOptions } from 'src/types';
 import type { AppContext } from '../appContext';
 import { resolvePath } from '../files/paths';
 import { createShareDirectory } from '../files/shareDirectory';
+import { removeTemporaryPath } from '../files/temporaryPath';
 import { throwIfAborted } from '../jobs/cancellation';
 import {
   restampOutdatedPhotos,
@@ -42,7 +43,7 @@ export function sharePhotos(
   photoIds: string[],
   options: JobOptions = {},
 ): Promise<RestampSummary> {
-  const { fileSystem, share } = context.services;
+  const { share } = context.services;
   return context.singleFlight.run('sharePhotos', async () => {
     const summary = await restampOutdatedPhotos(context, photoIds, options);
     const directory = await createShareDirectory(context);
@@ -58,7 +59,7 @@ export function sharePhotos(
       }
       return summary;
     } catch (error) {
-      await fileSystem.removePath(directory);
+      await removeTemporaryPath(context, directory);
       throw error;
     }
   });
