@@ -3,13 +3,13 @@ import { hasUnreadableRecords } from 'src/store';
 import type { AppContext } from './appContext';
 import { closeInterruptedTransactions } from './files/fileTransaction';
 import { removeShareDirectories } from './files/shareDirectory';
-import { updateReport } from './reports/updateReport';
+import { endGeneration } from './reports/updateReport';
 
 function failInterruptedReports(context: AppContext): void {
   context.stores.reports
     .getAll()
     .filter(report => report.state === 'generating')
-    .forEach(report => updateReport(context, report.id, { state: 'failed' }));
+    .forEach(report => endGeneration(context, report.id, 'failed'));
 }
 
 function removeTemporaryFiles({ services }: AppContext): Promise<void> {
@@ -29,9 +29,10 @@ export async function recoverInterruptedWork(
   context: AppContext,
 ): Promise<void> {
   const steps: ((context: AppContext) => void | Promise<void>)[] = [
-    failInterruptedReports,
+    // These two free the space that the record writes need.
     removeTemporaryFiles,
     removeShareDirectories,
+    failInterruptedReports,
   ];
   // An unreadable record may refer to any journalled file or cache entry.
   if (!hasUnreadableRecords(context.stores)) {

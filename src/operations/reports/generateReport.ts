@@ -7,12 +7,16 @@ import {
 } from 'src/types';
 import { MAX_REPORT_PHOTO_COUNT } from 'src/utils/schema/limits';
 import type { AppContext } from '../appContext';
-import { PROCESSING_FREE_BYTES, runWithFreeSpace } from '../files/freeSpace';
+import {
+  assertFreeSpace,
+  PROCESSING_FREE_BYTES,
+  runWithFreeSpace,
+} from '../files/freeSpace';
 import { rejectOnAbort } from '../jobs/cancellation';
 import { restampOutdatedPhotos } from '../photos/restampPhoto';
 import { getIsoTimestamp } from '../time';
 import { printReport } from './printReport';
-import { updateReport } from './updateReport';
+import { endGeneration } from './updateReport';
 
 export interface GenerationResult {
   report: Report;
@@ -54,20 +58,19 @@ function enqueueGeneration(
   );
 }
 
-/** A failure marks the report. A cancellation restores it, or removes it when it is new. */
-function recordUnfinishedGeneration(
+/** Restores the report, or removes it when it is new. */
+function undoGeneration(
   context: AppContext,
   reportId: string,
   previousReport: Report | undefined,
-  error: unknown,
 ): void {
   const { reports } = context.stores;
-  if (!(error instanceof CancelledError)) {
-    updateReport(context, reportId, { state: 'failed' });
-  } else if (!previousReport) {
+  // A photo that changed during the generation has made the report a draft, which must stay.
+  if (reports.get(reportId)?.state === 'generating') {
+    endGeneration(context, reportId, previousReport?.state ?? 'draft');
+  }
+  if (!previousReport) {
     reports.remove([reportId]);
-  } else if (reports.get(reportId)?.state === 'generating') {
-    updateReport(context, reportId, { state: previousReport.state });
   }
 }
 
@@ -88,31 +91,38 @@ export function generateReport(
         `photoIds must have between 1 and ${MAX_REPORT_PHOTO_COUNT} items, received ${photoIds.length}`,
       );
     }
+    const previousReport = reports.get(id);
+    const report = previousReport ?? createReport(context, definition);
     const controller = new AbortController();
     const { signal } = controller;
+    const cancel = (): void => {
+      // Once the new PDF is stored, there is nothing left to restore.
+      if (reports.get(id)?.pdfUri === report.pdfUri) {
+        controller.abort();
+      }
+    };
     const onProgress = (progress: JobProgress): void =>
-      reportJobs.setState({
-        [id]: { progress, cancel: () => controller.abort() },
-      });
+      reportJobs.setState({ [id]: { progress, cancel } });
 
-    const previousReport = reports.get(id);
-    reports.save(id, {
-      ...(previousReport ?? createReport(context, definition)),
-      state: 'generating',
-    });
-    onProgress({
-      phase: 'preparing',
-      completedCount: 0,
-      totalCount: photoIds.length,
-    });
     try {
+      reports.save(id, { ...report, state: 'generating' });
+      onProgress({
+        phase: 'preparing',
+        completedCount: 0,
+        totalCount: photoIds.length,
+      });
       // A native print cannot be interrupted, so a cancelled job finishes unobserved and discards its PDF.
       return await Promise.race([
         enqueueGeneration(context, definition, { signal, onProgress }),
         rejectOnAbort(signal),
       ]);
     } catch (error) {
-      recordUnfinishedGeneration(context, id, previousReport, error);
+      if (error instanceof CancelledError) {
+        undoGeneration(context, id, previousReport);
+      } else {
+        endGeneration(context, id, 'failed');
+        await assertFreeSpace(context, PROCESSING_FREE_BYTES);
+      }
       throw error;
     } finally {
       reportJobs.setState({ [id]: undefined });

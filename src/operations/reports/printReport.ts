@@ -8,11 +8,17 @@ import {
   isPrintedPhotoCurrent,
   type ReportDefinition,
 } from 'src/domain/report/reportRules';
-import type { JobOptions, PrintedPdf, Report } from 'src/types';
+import {
+  ReportPhotoMissingError,
+  type JobOptions,
+  type PrintedPdf,
+  type Report,
+} from 'src/types';
 import { formatDate } from 'src/utils/format';
 import type { AppContext } from '../appContext';
 import { runFileTransaction } from '../files/fileTransaction';
 import { allocateFilePath, resolvePath } from '../files/paths';
+import { removeTemporaryPath } from '../files/temporaryPath';
 import { throwIfAborted } from '../jobs/cancellation';
 import { getIsoTimestamp, getLocalTime } from '../time';
 import { loadReportTheme } from './loadReportTheme';
@@ -21,6 +27,17 @@ import { getReport, updateReport } from './updateReport';
 
 /** A PDF below this fraction of its JPEGs' size was printed before its images loaded. */
 const MIN_PDF_TO_IMAGE_BYTES = 0.25;
+
+/** A photo with an unreadable record was not deleted, so a PDF without it must not replace one that has it. */
+function assertPhotosReadable(
+  { stores }: AppContext,
+  photoIds: string[],
+): void {
+  const index = photoIds.findIndex(id => stores.photos.unreadableIds.has(id));
+  if (index !== -1) {
+    throw new ReportPhotoMissingError(index + 1);
+  }
+}
 
 async function prepareContent(
   context: AppContext,
@@ -122,7 +139,7 @@ export async function printReport(
   definition: ReportDefinition,
   options: JobOptions,
 ): Promise<Report> {
-  const { pdfWriter, fileSystem } = context.services;
+  assertPhotosReadable(context, definition.photoIds);
   const content = await prepareContent(context, definition, options);
   throwIfAborted(options.signal);
   options.onProgress?.({
@@ -131,13 +148,13 @@ export async function printReport(
     totalCount: content.images.length,
   });
 
-  const pdf = await pdfWriter.printHtml(
+  const pdf = await context.services.pdfWriter.printHtml(
     buildReportHtml(content),
     content.theme.paperSize,
   );
   try {
     return await storePdf(context, definition.id, content, pdf, options.signal);
   } finally {
-    await fileSystem.removePath(pdf.path);
+    await removeTemporaryPath(context, pdf.path);
   }
 }
