@@ -18,6 +18,7 @@ export interface FakeDisk {
   beforeChange: (change: DiskChange) => void;
 }
 
+/** Copies the files, directories and values of `contents`. The new disk has free space and no `beforeChange` hook. */
 export function createFakeDisk(contents: Partial<FakeDisk> = {}): FakeDisk {
   return {
     files: new Map(contents.files),

@@ -1,10 +1,11 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { FileSystem } from 'src/types';
-import { readDiskFile, writeDiskFile, type FakeDisk } from './disk';
+import { beginWrite, readDiskFile, writeDiskFile, type FakeDisk } from './disk';
 
 export const DOCUMENT_DIRECTORY = '/documents';
 export const CACHE_DIRECTORY = '/cache';
 const TEMPORARY_DIRECTORY = '/tmp';
+const DIRECTORY_SIZE_BYTES = 4096;
 
 /** Writes a file as the camera, the picker, the resizer and the PDF writer do. */
 export function writeTemporaryFile(disk: FakeDisk, bytes: Uint8Array): string {
@@ -68,7 +69,10 @@ export function createFakeFileSystem(
     },
     removePath,
     async makeDirectory(path) {
-      disk.directories.add(path);
+      if (!disk.directories.has(path)) {
+        beginWrite(disk, path, DIRECTORY_SIZE_BYTES);
+        disk.directories.add(path);
+      }
     },
     removeTemporaryFiles: () => removePath(TEMPORARY_DIRECTORY),
   };
