@@ -5,6 +5,7 @@ import {
   StorageFullError,
   type LogoRefusalReason,
 } from 'src/types';
+import { formatCount } from 'src/utils/format';
 import { MAX_LOGO_MEGABYTES, MAX_LOGO_MEGAPIXELS } from './logo/logoRules';
 
 const LOGO_REFUSAL_MESSAGES: Record<LogoRefusalReason, string> = {
@@ -69,4 +70,14 @@ export function getErrorMessage(action: UserAction, error: unknown): string {
     return MISSING_FILE_MESSAGES[action] ?? FAILURE_MESSAGES[action];
   }
   return FAILURE_MESSAGES[action];
+}
+
+export function describeUnreadableRecords(
+  recordCount: number,
+  singularNoun: string,
+): string {
+  return `${formatCount(
+    recordCount,
+    singularNoun,
+  )} can’t be opened by this version of Waystamp. Nothing was deleted; try updating the app.`;
 }

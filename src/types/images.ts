@@ -28,6 +28,12 @@ export interface Fonts {
   readPoppinsBase64(weight: PoppinsWeight): Promise<string>;
 }
 
+/** A rendered logo that an `Image` can show. */
+export interface LogoImage {
+  uri: string;
+  aspectRatio: number;
+}
+
 export interface ImagePicker {
   /**
    * Resolves with the absolute path of a temporary copy that the caller removes, or null when

@@ -1,3 +1,4 @@
 export * from './dateTime';
+export * from './fileSize';
 export * from './position';
 export * from './text';

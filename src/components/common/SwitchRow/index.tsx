@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import {
+  DURATIONS_MS,
+  PRESSED_OPACITY,
+  RADII,
+  SIZES,
+  SPACING,
+  useColors,
+} from 'src/theme';
+import Typography from '../Typography';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 18;
+const TRACK_PADDING = 3;
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export default function SwitchRow({
+  label,
+  description,
+  isOn,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+          duration: DURATIONS_MS.short,
+        }),
+      },
+    ],
+  }));
+
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      accessibilityHint={description}
+      onPress={() => onChange(!isOn)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.text}>
+        <Typography variant="bodySmall" weight={500}>
+          {label}
+        </Typography>
+        {description !== undefined && (
+          <Typography variant="caption" color="onSurfaceVariant">
+            {description}
+          </Typography>
+        )}
+      </View>
+      <View
+        style={[
+          styles.track,
+          { backgroundColor: isOn ? colors.accent : colors.outline },
+        ]}
+      >
+        <Animated.View
+          style={[
+            styles.thumb,
+            { backgroundColor: colors.switchThumb },
+            thumbStyle,
+          ]}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.control,
+    paddingVertical: 6,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  text: { flex: 1 },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: RADII.full,
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADII.full },
+});

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './illustrations';
+export * from './libraryThemes';
+export * from './metrics';
+export * from './typography';

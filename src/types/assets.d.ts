@@ -1,0 +1,10 @@
+declare module '*.jpg' {
+  import type { ImageSourcePropType } from 'react-native';
+
+  const source: ImageSourcePropType;
+  export default source;
+}
+
+declare module '*.png' {
+  export { default } from '*.jpg';
+}
