@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { DeletePhotosDialog, RoundButton } from 'src/components/common';
+import { useAppContext, useJob } from 'src/hooks';
+import { deletePhotos } from 'src/operations/photos/deletePhotos';
+import { findReportsWithPhotos } from 'src/operations/reports/markReportsOutdated';
+
+interface DeleteButtonProps {
+  photoId: string;
+}
+
+export default function DeleteButton({
+  photoId,
+}: DeleteButtonProps): ReactElement {
+  const context = useAppContext();
+  const navigation = useNavigation();
+  const deleting = useJob('deletePhotos');
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+
+  function deletePhoto(): void {
+    setIsPromptOpen(false);
+    deleting.run(async () => {
+      await deletePhotos(context, [photoId]);
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    });
+  }
+
+  return (
+    <>
+      <RoundButton
+        icon="trash-can-outline"
+        label="Delete photo"
+        isDisabled={deleting.isRunning}
+        onPress={() => setIsPromptOpen(true)}
+      />
+      {isPromptOpen && (
+        <DeletePhotosDialog
+          photoCount={1}
+          affectedReports={findReportsWithPhotos(context, [photoId])}
+          onCancel={() => setIsPromptOpen(false)}
+          onConfirm={deletePhoto}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { Button, ButtonRow, RoundButton } from 'src/components/common';
+import type { StampJobs } from '../useStampJobs';
+
+interface PhotoActionsProps {
+  jobs: StampJobs;
+  isNewCapture: boolean;
+}
+
+export default function PhotoActions({
+  jobs,
+  isNewCapture,
+}: PhotoActionsProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ButtonRow
+      leading={
+        isNewCapture && (
+          <RoundButton
+            variant="outlined"
+            icon="share-variant-outline"
+            label="Share"
+            onPress={jobs.share}
+          />
+        )
+      }
+    >
+      <Button
+        variant="outlined"
+        label="Re-stamp"
+        isDisabled={jobs.isRestamping}
+        onPress={jobs.restamp}
+      />
+      {isNewCapture ? (
+        <Button label="Next photo" onPress={navigation.goBack} />
+      ) : (
+        <Button
+          label="Share"
+          icon="share-variant-outline"
+          onPress={jobs.share}
+        />
+      )}
+    </ButtonRow>
+  );
+}

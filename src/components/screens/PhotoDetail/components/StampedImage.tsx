@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { Image, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { Card, LoadingView, MessageView } from 'src/components/common';
+import { fitAspectRatio } from 'src/domain/geometry';
+import { useDisplayUri } from 'src/hooks';
+import { PRESSED_OPACITY, RADII, useColors } from 'src/theme';
+import type { Photo, Size } from 'src/types';
+
+interface StampedImageProps {
+  photo: Photo;
+  maxSize: Size;
+  isRestamping: boolean;
+}
+
+export default function StampedImage({
+  photo,
+  maxSize,
+  isRestamping,
+}: StampedImageProps): ReactElement {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const uri = useDisplayUri(photo.stampedUri);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  function openViewer(): void {
+    Keyboard.dismiss();
+    navigation.navigate('PhotoViewer', { photoId: photo.id });
+  }
+
+  return (
+    <View>
+      {uri === null || uri === failedUri ? (
+        <Card isPadded={false}>
+          <MessageView
+            icon="image-off-outline"
+            tone="warning"
+            title="Image file missing"
+            message="Re-stamp draws it again if the original is still on this phone. Its details are safe."
+          />
+        </Card>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label="View photo full screen"
+          onPress={openViewer}
+          style={({ pressed }) => [
+            styles.frame,
+            fitAspectRatio(photo.width / photo.height, maxSize),
+            { backgroundColor: colors.surfaceVariant },
+            pressed && styles.pressed,
+          ]}
+        >
+          <Image
+            source={{ uri }}
+            fadeDuration={0}
+            onError={() => setFailedUri(uri)}
+            style={StyleSheet.absoluteFill}
+          />
+        </Pressable>
+      )}
+      {isRestamping && <LoadingView message="Updating stamp…" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.small },
+  pressed: { opacity: PRESSED_OPACITY },
+});
