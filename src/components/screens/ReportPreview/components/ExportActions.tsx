@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  ButtonRow,
+  PromptDialog,
+  TextButton,
+  type ButtonAction,
+} from 'src/components/common';
+import { useAppContext, useJob, useToast } from 'src/hooks';
+import { saveReportPdf, shareReport } from 'src/operations/reports/shareReport';
+import type { Report } from 'src/types';
+import { getReportProblem } from '../../Reports/reportStatus';
+
+const SAVED_MESSAGES = {
+  savedToDownloads: 'Saved to your Downloads folder.',
+  savedToFiles: 'Saved to Files.',
+};
+
+interface ExportActionsProps {
+  report: Report;
+  isDisabled: boolean;
+  regenerateAction: ButtonAction;
+}
+
+export default function ExportActions({
+  report,
+  isDisabled,
+  regenerateAction,
+}: ExportActionsProps): ReactElement {
+  const context = useAppContext();
+  const showToast = useToast();
+  const sharing = useJob('shareReport');
+  const saving = useJob('saveReportPdf');
+  /** The export that waits for the user's answer about an outdated PDF. */
+  const [pendingExport, setPendingExport] = useState<ButtonAction | null>(null);
+  const problem = getReportProblem(report);
+
+  async function savePdf(): Promise<void> {
+    const result = await saveReportPdf(context, report.id);
+    if (result !== 'unconfirmed') {
+      showToast(SAVED_MESSAGES[result]);
+    }
+  }
+
+  function createExportAction(
+    label: string,
+    exportPdf: () => void,
+  ): ButtonAction {
+    return {
+      label,
+      isDisabled: isDisabled || sharing.isRunning || saving.isRunning,
+      onPress: problem
+        ? () => setPendingExport({ label, onPress: exportPdf })
+        : exportPdf,
+    };
+  }
+
+  function answerPrompt(action: ButtonAction): void {
+    setPendingExport(null);
+    action.onPress();
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="outlined"
+          icon="tray-arrow-down"
+          {...createExportAction('Save', () => saving.run(savePdf))}
+        />
+        <Button
+          icon="share-variant-outline"
+          {...createExportAction('Share', () =>
+            sharing.run(() => shareReport(context, report.id)),
+          )}
+        />
+      </ButtonRow>
+      {pendingExport && problem && (
+        <PromptDialog
+          title="This PDF is out of date"
+          message={problem.description}
+          onDismiss={() => setPendingExport(null)}
+        >
+          <TextButton
+            label={`${pendingExport.label} old PDF`}
+            onPress={() => answerPrompt(pendingExport)}
+          />
+          <TextButton
+            {...regenerateAction}
+            onPress={() => answerPrompt(regenerateAction)}
+          />
+        </PromptDialog>
+      )}
+    </>
+  );
+}
