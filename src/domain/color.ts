@@ -12,6 +12,15 @@ export function formatHexColor(color: Rgb): string {
   return `#${digits.join('').toUpperCase()}`;
 }
 
+/** The angle on the colour wheel in degrees: 0 is red, 120 green and 240 blue. */
+export function getHue([red, green, blue]: Rgb): number {
+  const radians = Math.atan2(
+    Math.sqrt(3) * (green - blue),
+    2 * red - green - blue,
+  );
+  return ((radians * 180) / Math.PI + 360) % 360;
+}
+
 function linearizeChannel(channel: number): number {
   const value = channel / 255;
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;

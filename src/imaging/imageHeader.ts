@@ -9,6 +9,9 @@ import {
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 /** The length, type and CRC fields of a chunk. */
 const PNG_CHUNK_OVERHEAD = 12;
+const PNG_DISPLAY_CHUNK_TYPES = ['iCCP', 'cICP', 'eXIf'];
+/** APP1 holds EXIF data and APP2 the colour profile. */
+const JPEG_DISPLAY_MARKERS = [0xe1, 0xe2];
 const JPEG_END_OF_IMAGE = '\xff\xd9';
 /** SOF0 to SOF15; 0xC4, 0xC8 and 0xCC are other segments. */
 const JPEG_FRAME_MARKERS = [
@@ -25,10 +28,10 @@ function checkSize(width: number, height: number): ImageInspection {
     : { status: 'unreadable' };
 }
 
-function hasPngEndChunk(bytes: string): boolean {
+function hasPngChunk(bytes: string, chunkType: string): boolean {
   let offset = PNG_SIGNATURE.length;
   while (offset + PNG_CHUNK_OVERHEAD <= bytes.length) {
-    if (bytes.startsWith('IEND', offset + 4)) {
+    if (bytes.startsWith(chunkType, offset + 4)) {
       return true;
     }
     offset += PNG_CHUNK_OVERHEAD + readUint32(bytes, offset);
@@ -37,7 +40,7 @@ function hasPngEndChunk(bytes: string): boolean {
 }
 
 function inspectPng(bytes: string): ImageInspection {
-  if (!hasPngEndChunk(bytes)) {
+  if (!hasPngChunk(bytes, 'IEND')) {
     return { status: 'truncated' };
   }
   if (!bytes.startsWith('IHDR', 12)) {
@@ -74,4 +77,14 @@ export function inspectImage(bytes: string): ImageInspection {
     return inspectJpeg(bytes);
   }
   return { status: 'unsupportedFormat' };
+}
+
+/** True when a PNG or JPEG has a colour profile or EXIF data, which can change how its pixels are shown. */
+export function hasDisplayMetadata(bytes: string): boolean {
+  if (bytes.startsWith(PNG_SIGNATURE)) {
+    return PNG_DISPLAY_CHUNK_TYPES.some(type => hasPngChunk(bytes, type));
+  }
+  return readJpegSegments(bytes).some(({ marker }) =>
+    JPEG_DISPLAY_MARKERS.includes(marker),
+  );
 }

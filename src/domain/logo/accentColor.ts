@@ -1,9 +1,13 @@
-import { formatHexColor, getContrastRatio, type Rgb } from 'src/domain/color';
+import {
+  formatHexColor,
+  getContrastRatio,
+  getHue,
+  type Rgb,
+} from 'src/domain/color';
 import { NEUTRAL_ACCENT_COLOR } from './logoRules';
 import {
   ALPHA_OFFSET,
   BYTES_PER_PIXEL,
-  MIN_COLORED_ALPHA,
   readColor,
   type Pixels,
 } from './pixels';
@@ -12,11 +16,16 @@ const WHITE: Rgb = [255, 255, 255];
 const MIN_TEXT_CONTRAST = 4.5;
 const DARKENING_FACTOR = 0.97;
 const SAMPLE_STEP_PX = 3;
+/** Below this alpha, the unpremultiplied colour of a pixel is too imprecise to analyse. */
+const MIN_COLORED_ALPHA = 64;
 /** The difference between the largest and the smallest channel. */
 const MIN_CHROMA = 48;
+/** Chroma divided by the largest channel. A paler tint turns grey when it is darkened. */
+const MIN_SATURATION = 0.3;
 /** Compression noise around a neutral logo stays below this fraction of its visible pixels. */
 const MIN_SATURATED_FRACTION = 0.01;
-const HISTOGRAM_BIN_WIDTH = 32;
+const HUE_BIN_COUNT = 12;
+const CHANNEL_BIN_WIDTH = 32;
 
 function sampleVisibleColors({ data, width, height }: Pixels): Rgb[] {
   const colors: Rgb[] = [];
@@ -32,27 +41,40 @@ function sampleVisibleColors({ data, width, height }: Pixels): Rgb[] {
 }
 
 function isSaturated([red, green, blue]: Rgb): boolean {
-  return Math.max(red, green, blue) - Math.min(red, green, blue) >= MIN_CHROMA;
+  const maxChannel = Math.max(red, green, blue);
+  const chroma = maxChannel - Math.min(red, green, blue);
+  return chroma >= Math.max(MIN_CHROMA, maxChannel * MIN_SATURATION);
 }
 
-function getHistogramKey(color: Rgb): number {
+function getHueKey(color: Rgb): number {
+  return Math.round((getHue(color) / 360) * HUE_BIN_COUNT) % HUE_BIN_COUNT;
+}
+
+function getShadeKey(color: Rgb): number {
   return color.reduce(
-    (key, channel) => key * 256 + Math.floor(channel / HISTOGRAM_BIN_WIDTH),
+    (key, channel) => key * 256 + Math.floor(channel / CHANNEL_BIN_WIDTH),
     0,
   );
 }
 
-/** Returns the mean colour of the fullest histogram bin. */
-function findDominantColor(colors: Rgb[]): Rgb {
+function findFullestBin(colors: Rgb[], getKey: (color: Rgb) => number): Rgb[] {
   const bins = new Map<number, Rgb[]>();
   for (const color of colors) {
-    const key = getHistogramKey(color);
+    const key = getKey(color);
     const bin = bins.get(key) ?? [];
     bin.push(color);
     bins.set(key, bin);
   }
-  const [fullestBin] = Array.from(bins.values()).sort(
+  return Array.from(bins.values()).sort(
     (first, second) => second.length - first.length,
+  )[0];
+}
+
+/** Returns the most common shade of the most common hue, so that a gradient counts as one colour. */
+function findDominantColor(colors: Rgb[]): Rgb {
+  const fullestBin = findFullestBin(
+    findFullestBin(colors, getHueKey),
+    getShadeKey,
   );
   const getMeanChannel = (index: number): number =>
     Math.round(

@@ -1,100 +1,109 @@
-import type { Rect } from 'src/types';
-import { ALPHA_OFFSET, BYTES_PER_PIXEL, type Pixels } from './pixels';
+import type { Rgb } from 'src/domain/color';
+import {
+  ALPHA_OFFSET,
+  BYTES_PER_PIXEL,
+  readColor,
+  type Pixels,
+} from './pixels';
 
 const MIN_OPAQUE_ALPHA = 250;
-const MIN_VISIBLE_ALPHA = 8;
-const MIN_NEAR_WHITE_CHANNEL = 243;
-/** The letters of a tightly cropped wordmark on white cover much of its border. */
-const MIN_WHITE_BORDER_FRACTION = 1 / 3;
+/** Off-white down to #EBEBEB, or an opacity of up to 8%. */
+const MAX_MARGIN_INTENSITY = 20;
+const BASE_TOLERANCES = { transparent: 7, white: 12 };
+/** Turns the distance from the median to the upper quartile into about four standard deviations. */
+const NOISE_TOLERANCE_FACTOR = 6;
+const MAX_NOISE_TOLERANCE = 18;
+/** The letters of a tightly cropped wordmark cover the rest of its border. */
+const MIN_MARGIN_BORDER_FRACTION = 1 / 8;
+/** Exporters and resizers blend the outermost pixels, so the border is read just inside them. */
+const BORDER_INSET_FRACTION = 1 / 256;
 
-/** What surrounds a logo. A `colored` background is part of the design and is never trimmed. */
-export type MarginKind = 'transparent' | 'white' | 'colored';
+/** The empty area around a logo. A pixel above `maxIntensity` is content. */
+export type Margin =
+  | { kind: 'transparent'; maxIntensity: number }
+  | { kind: 'white'; maxIntensity: number; color: Rgb };
 
-function isNearWhite(data: Uint8Array, offset: number): boolean {
-  return (
-    Math.min(data[offset], data[offset + 1], data[offset + 2]) >=
-    MIN_NEAR_WHITE_CHANNEL
-  );
-}
-
-const MARGIN_PREDICATES: Record<
-  MarginKind,
-  (data: Uint8Array, offset: number) => boolean
+/** A pixel's intensity is its distance from a perfect margin, from 0 to 255. */
+export const INTENSITY_READERS: Record<
+  Margin['kind'],
+  (data: Uint8Array, offset: number) => number
 > = {
-  transparent: (data, offset) =>
-    data[offset + ALPHA_OFFSET] < MIN_VISIBLE_ALPHA,
-  white: isNearWhite,
-  colored: () => false,
+  transparent: (data, offset) => data[offset + ALPHA_OFFSET],
+  white: (data, offset) =>
+    (255 - Math.min(data[offset], data[offset + 1], data[offset + 2])) *
+    (data[offset + ALPHA_OFFSET] / 255),
 };
 
-function hasTransparency({ data }: Pixels): boolean {
-  for (
-    let offset = ALPHA_OFFSET;
-    offset < data.length;
-    offset += BYTES_PER_PIXEL
-  ) {
-    if (data[offset] < MIN_OPAQUE_ALPHA) {
-      return true;
+function getBorderInset({ width, height }: Pixels): number {
+  const inset = Math.max(width, height) * BORDER_INSET_FRACTION;
+  return Math.floor(Math.min(inset, width / 4, height / 4));
+}
+
+function hasTransparency(pixels: Pixels): boolean {
+  const { data, width, height } = pixels;
+  const inset = getBorderInset(pixels);
+  for (let y = inset; y < height - inset; y++) {
+    for (let x = inset; x < width - inset; x++) {
+      const alpha = data[(y * width + x) * BYTES_PER_PIXEL + ALPHA_OFFSET];
+      if (alpha < MIN_OPAQUE_ALPHA) {
+        return true;
+      }
     }
   }
   return false;
 }
 
-function hasWhiteBorder({ data, width, height }: Pixels): boolean {
-  const borderIndices: number[] = [];
-  for (let x = 0; x < width; x++) {
-    borderIndices.push(x, (height - 1) * width + x);
+/** Returns the offsets of the border's empty pixels, or none when they are too few to be a margin. */
+function sampleMargin(pixels: Pixels, kind: Margin['kind']): number[] {
+  const { data, width, height } = pixels;
+  const inset = getBorderInset(pixels);
+  const columns = [inset, width - 1 - inset];
+  const rows = [inset, height - 1 - inset];
+  const getOffset = (x: number, y: number): number =>
+    (y * width + x) * BYTES_PER_PIXEL;
+  const isEmpty = (offset: number): boolean =>
+    INTENSITY_READERS[kind](data, offset) <= MAX_MARGIN_INTENSITY;
+
+  const border: number[] = [];
+  for (let x = inset; x < width - inset; x++) {
+    border.push(...rows.map(y => getOffset(x, y)));
   }
-  for (let y = 0; y < height; y++) {
-    borderIndices.push(y * width, y * width + width - 1);
+  for (let y = inset; y < height - inset; y++) {
+    border.push(...columns.map(x => getOffset(x, y)));
   }
-  const whiteIndices = borderIndices.filter(index =>
-    isNearWhite(data, index * BYTES_PER_PIXEL),
-  );
-  return (
-    whiteIndices.length / borderIndices.length >= MIN_WHITE_BORDER_FRACTION
-  );
+  const corners = rows.flatMap(y => columns.map(x => getOffset(x, y)));
+  const emptyOffsets = border.filter(isEmpty);
+  // A rounded icon that fills its canvas leaves only the corners empty.
+  const hasMargin =
+    emptyOffsets.length >= border.length * MIN_MARGIN_BORDER_FRACTION ||
+    corners.every(isEmpty);
+  return hasMargin ? emptyOffsets : [];
 }
 
-export function detectMarginKind(pixels: Pixels): MarginKind {
-  if (hasTransparency(pixels)) {
-    return 'transparent';
+/** Measures the margin's tone and noise. Returns null for a coloured background, which is part of the design. */
+export function detectMargin(pixels: Pixels): Margin | null {
+  const kind = hasTransparency(pixels) ? 'transparent' : 'white';
+  const samples = sampleMargin(pixels, kind)
+    .map(offset => ({
+      color: readColor(pixels.data, offset),
+      intensity: INTENSITY_READERS[kind](pixels.data, offset),
+    }))
+    .sort((first, second) => first.intensity - second.intensity);
+  if (samples.length === 0) {
+    return kind === 'transparent'
+      ? { kind, maxIntensity: BASE_TOLERANCES[kind] }
+      : null;
   }
-  return hasWhiteBorder(pixels) ? 'white' : 'colored';
-}
 
-/** Returns the smallest rectangle around every pixel that is not margin, or null for a blank image. */
-export function findContentBounds(
-  { data, width, height }: Pixels,
-  marginKind: MarginKind,
-): Rect | null {
-  const isMargin = MARGIN_PREDICATES[marginKind];
-  let left = width;
-  let right = 0;
-  let top = height;
-  let bottom = 0;
-
-  for (let y = 0; y < height; y++) {
-    const rowOffset = y * width * BYTES_PER_PIXEL;
-    let start = 0;
-    let end = width;
-    while (start < end && isMargin(data, rowOffset + start * BYTES_PER_PIXEL)) {
-      start++;
-    }
-    while (
-      start < end &&
-      isMargin(data, rowOffset + (end - 1) * BYTES_PER_PIXEL)
-    ) {
-      end--;
-    }
-    if (start < end) {
-      left = Math.min(left, start);
-      right = Math.max(right, end);
-      top = Math.min(top, y);
-      bottom = y + 1;
-    }
-  }
-  return left < right
-    ? { x: left, y: top, width: right - left, height: bottom - top }
-    : null;
+  const median = samples[Math.floor(samples.length * 0.5)];
+  const upperQuartile = samples[Math.floor(samples.length * 0.75)];
+  const noiseTolerance = Math.min(
+    MAX_NOISE_TOLERANCE,
+    (upperQuartile.intensity - median.intensity) * NOISE_TOLERANCE_FACTOR,
+  );
+  const maxIntensity =
+    median.intensity + BASE_TOLERANCES[kind] + noiseTolerance;
+  return kind === 'white'
+    ? { kind, maxIntensity, color: median.color }
+    : { kind, maxIntensity };
 }

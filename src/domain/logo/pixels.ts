@@ -3,8 +3,6 @@ import type { Size } from 'src/types';
 
 export const BYTES_PER_PIXEL = 4;
 export const ALPHA_OFFSET = 3;
-/** Below this alpha, the unpremultiplied colour of a pixel is too imprecise to analyse. */
-export const MIN_COLORED_ALPHA = 64;
 
 /** Rows of unpremultiplied RGBA. */
 export interface Pixels extends Size {

@@ -1,21 +1,47 @@
-import { getBackgroundLayout } from 'src/domain/logo/backgroundLayout';
-import { LOGO_BACKGROUND_COLORS } from 'src/domain/logo/logoRules';
+import type { SkImage } from '@shopify/react-native-skia';
+import {
+  getBackgroundFills,
+  getBackgroundLayout,
+} from 'src/domain/logo/backgroundLayout';
+import { detectMargin } from 'src/domain/logo/margins';
 import type { LogoBackground, SkiaApi } from 'src/types';
 import { IMAGE_FORMAT_PNG } from '../skiaEnums';
 import {
   createImage,
-  createRect,
   drawImageSmoothly,
   encodeSurface,
   fillRect,
   runOnSurface,
 } from '../skiaImages';
 import type { LogoSource } from './logoSource';
+import { readImagePixels } from './readPixels';
 
 /** The one image that the stamp, the live overlay and the report place. */
 export interface RenderedLogo {
   pngBase64: string;
   aspectRatio: number;
+}
+
+function renderOnBackground(
+  skia: SkiaApi,
+  image: SkImage,
+  background: 'light' | 'dark',
+): RenderedLogo {
+  const pixels = readImagePixels(skia, image);
+  const layout = getBackgroundLayout(pixels);
+  const fills = getBackgroundFills(layout, background, detectMargin(pixels));
+  const { size, logoRect } = layout;
+  return runOnSurface(skia, size, surface => {
+    const canvas = surface.getCanvas();
+    for (const { rect, color, cornerRadius } of fills) {
+      fillRect(skia, canvas, rect, color, cornerRadius);
+    }
+    drawImageSmoothly(canvas, image, logoRect);
+    return {
+      pngBase64: encodeSurface(surface, size, IMAGE_FORMAT_PNG),
+      aspectRatio: size.width / size.height,
+    };
+  });
 }
 
 export function renderLogo(
@@ -32,22 +58,10 @@ export function renderLogo(
     };
   }
 
-  const { size, cornerRadius, logoRect } = getBackgroundLayout(source.size);
-  return runOnSurface(skia, size, surface => {
-    const canvas = surface.getCanvas();
-    const image = createImage(skia, skia.Data.fromBase64(source.pngBase64));
-    fillRect(
-      skia,
-      canvas,
-      createRect(size),
-      LOGO_BACKGROUND_COLORS[resolvedBackground],
-      cornerRadius,
-    );
-    drawImageSmoothly(canvas, image, logoRect);
+  const image = createImage(skia, skia.Data.fromBase64(source.pngBase64));
+  try {
+    return renderOnBackground(skia, image, resolvedBackground);
+  } finally {
     image.dispose();
-    return {
-      pngBase64: encodeSurface(surface, size, IMAGE_FORMAT_PNG),
-      aspectRatio: size.width / size.height,
-    };
-  });
+  }
 }

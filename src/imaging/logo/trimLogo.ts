@@ -1,13 +1,10 @@
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { limitLongEdge } from 'src/domain/geometry';
 import { findAccentColor } from 'src/domain/logo/accentColor';
 import { chooseAutoBackground } from 'src/domain/logo/autoBackground';
+import { findContentBounds } from 'src/domain/logo/contentBounds';
 import { LOGO_LONG_EDGE_PX } from 'src/domain/logo/logoRules';
-import {
-  detectMarginKind,
-  findContentBounds,
-  type MarginKind,
-} from 'src/domain/logo/margins';
+import { detectMargin, type Margin } from 'src/domain/logo/margins';
 import type { Pixels } from 'src/domain/logo/pixels';
 import {
   LogoRefusedError,
@@ -15,148 +12,126 @@ import {
   type Size,
   type SkiaApi,
 } from 'src/types';
+import { IMAGE_FORMAT_PNG } from '../skiaEnums';
 import {
-  ALPHA_TYPE_UNPREMULTIPLIED,
-  COLOR_TYPE_RGBA_8888,
-  IMAGE_FORMAT_PNG,
-} from '../skiaEnums';
-import { drawImageSmoothly, encodeSurface, runOnSurface } from '../skiaImages';
+  drawImageSmoothly,
+  encodeSurface,
+  getImageSize,
+  runOnSurface,
+} from '../skiaImages';
 import type { LogoSource } from './logoSource';
+import { readImagePixels, readSurfacePixels } from './readPixels';
 
 /** A rectangle in fractions of an image's width and height, so it applies to a copy of any size. */
 type Region = Rect;
 
 const WHOLE_IMAGE: Region = { x: 0, y: 0, width: 1, height: 1 };
+/** The largest error of a measured region, as a fraction of the image's longer side. */
+const REGION_ERROR_FRACTION = 2 / LOGO_LONG_EDGE_PX;
 
 export interface LogoContent {
-  marginKind: MarginKind;
+  margin: Margin | null;
   region: Region;
 }
 
-/** Draws `region` at no more than 512 px, which bounds every JavaScript loop over its pixels. */
-function runOnRegion<T>(
-  skia: SkiaApi,
-  image: SkImage,
-  region: Region,
-  read: (surface: SkSurface, size: Size) => T,
-): T {
-  const size = limitLongEdge(
-    {
-      width: region.width * image.width(),
-      height: region.height * image.height(),
-    },
-    LOGO_LONG_EDGE_PX,
-  );
-  const width = size.width / region.width;
-  const height = size.height / region.height;
-  return runOnSurface(skia, size, surface => {
-    drawImageSmoothly(surface.getCanvas(), image, {
-      x: -region.x * width,
-      y: -region.y * height,
-      width,
-      height,
-    });
-    return read(surface, size);
-  });
-}
-
-function readPixels(surface: SkSurface, size: Size): Pixels {
-  // Unlike image.readPixels, canvas.readPixels needs no GPU context.
-  const data = surface.getCanvas().readPixels(0, 0, {
-    ...size,
-    colorType: COLOR_TYPE_RGBA_8888,
-    alphaType: ALPHA_TYPE_UNPREMULTIPLIED,
-  });
-  if (!data) {
-    throw new Error(
-      `readPixels returned null: width=${size.width}, height=${size.height}`,
-    );
+function findContentRegion(pixels: Pixels, margin: Margin | null): Region {
+  if (margin === null) {
+    return WHOLE_IMAGE;
   }
-  return { ...size, data: data as Uint8Array };
-}
-
-/** Shrinks `region` to the content of `pixels`, which show that region. */
-function trimRegion(
-  region: Region,
-  pixels: Pixels,
-  marginKind: MarginKind,
-): Region {
-  const bounds = findContentBounds(pixels, marginKind);
+  const bounds = findContentBounds(pixels, margin);
   if (bounds === null) {
     throw new LogoRefusedError(
       'blank',
-      `every pixel is margin, marginKind=${marginKind}`,
+      `every pixel is margin, kind=${margin.kind}`,
     );
   }
-  const scaleX = region.width / pixels.width;
-  const scaleY = region.height / pixels.height;
   return {
-    x: region.x + bounds.x * scaleX,
-    y: region.y + bounds.y * scaleY,
-    width: bounds.width * scaleX,
-    height: bounds.height * scaleY,
+    x: bounds.x / pixels.width,
+    y: bounds.y / pixels.height,
+    width: bounds.width / pixels.width,
+    height: bounds.height / pixels.height,
   };
 }
 
-/** Grows a span by the error of a 512 px measurement, out to whole pixels of a side that has `pixelCount`. */
-function expandSpan(
-  start: number,
-  length: number,
-  pixelCount: number,
-  longEdgePx: number,
-): [start: number, length: number] {
-  const errorPx = (2 * longEdgePx) / LOGO_LONG_EDGE_PX;
-  const startPx = Math.max(0, Math.floor(start * pixelCount - errorPx));
-  const endPx = Math.min(
-    pixelCount,
-    Math.ceil((start + length) * pixelCount + errorPx),
-  );
-  return [startPx / pixelCount, (endPx - startPx) / pixelCount];
+/** Converts `region` to whole pixels of an image, grown on each side by a fraction of the image's longer side. */
+function getPixelRect(
+  region: Region,
+  { width, height }: Size,
+  outsetFraction: number = 0,
+): Rect {
+  const outset = Math.ceil(outsetFraction * Math.max(width, height));
+  const x = Math.max(0, Math.round(region.x * width) - outset);
+  const y = Math.max(0, Math.round(region.y * height) - outset);
+  const right = Math.round((region.x + region.width) * width) + outset;
+  const bottom = Math.round((region.y + region.height) * height) + outset;
+  return {
+    x,
+    y,
+    width: Math.min(right, width) - x,
+    height: Math.min(bottom, height) - y,
+  };
 }
 
-function expandRegion(region: Region, image: SkImage): Region {
-  const longEdgePx = Math.max(image.width(), image.height());
-  const [x, width] = expandSpan(
-    region.x,
-    region.width,
-    image.width(),
-    longEdgePx,
-  );
-  const [y, height] = expandSpan(
-    region.y,
-    region.height,
-    image.height(),
-    longEdgePx,
-  );
-  return { x, y, width, height };
+/** Copies `rect` pixel for pixel. The caller disposes the result. */
+function copyImageRect(skia: SkiaApi, image: SkImage, rect: Rect): SkImage {
+  return runOnSurface(skia, rect, surface => {
+    surface.getCanvas().drawImage(image, -rect.x, -rect.y);
+    return surface.makeImageSnapshot();
+  });
 }
 
-/** Locates the logo in the whole image, to within about 1/512 of the image's longer side. */
-export function findLogoContent(skia: SkiaApi, image: SkImage): LogoContent {
-  const pixels = runOnRegion(skia, image, WHOLE_IMAGE, readPixels);
-  const marginKind = detectMarginKind(pixels);
-  return { marginKind, region: trimRegion(WHOLE_IMAGE, pixels, marginKind) };
-}
-
-/** Measures the located content again at full resolution, then crops, scales and analyses it. */
+/** Crops the content's region, scales it down to 512 px and analyses it. */
 export function cropLogo(
   skia: SkiaApi,
   image: SkImage,
-  { marginKind, region }: LogoContent,
+  { margin, region }: LogoContent,
 ): LogoSource {
-  const searchRegion = expandRegion(region, image);
-  const exactRegion = trimRegion(
-    searchRegion,
-    runOnRegion(skia, image, searchRegion, readPixels),
-    marginKind,
-  );
-  return runOnRegion(skia, image, exactRegion, (surface, size) => {
-    const pixels = readPixels(surface, size);
+  const rect = getPixelRect(region, getImageSize(image));
+  const size = limitLongEdge(rect, LOGO_LONG_EDGE_PX);
+  const scaleX = size.width / rect.width;
+  const scaleY = size.height / rect.height;
+  return runOnSurface(skia, size, surface => {
+    drawImageSmoothly(surface.getCanvas(), image, {
+      x: -rect.x * scaleX,
+      y: -rect.y * scaleY,
+      width: image.width() * scaleX,
+      height: image.height() * scaleY,
+    });
+    const pixels = readSurfacePixels(surface, size);
     return {
       pngBase64: encodeSurface(surface, size, IMAGE_FORMAT_PNG),
       size,
-      autoBackground: chooseAutoBackground(pixels, marginKind),
+      autoBackground: chooseAutoBackground(pixels, margin),
       accentColor: findAccentColor(pixels),
     };
   });
+}
+
+/** Locates the logo in the whole image. Throws LogoRefusedError when the image is blank. */
+export function findLogoContent(skia: SkiaApi, image: SkImage): LogoContent {
+  const pixels = readImagePixels(skia, image);
+  const margin = detectMargin(pixels);
+  return { margin, region: findContentRegion(pixels, margin) };
+}
+
+/** Like cropLogo, for content that is too small in its image to be measured in one pass. */
+export function remeasureAndCropLogo(
+  skia: SkiaApi,
+  image: SkImage,
+  { margin, region }: LogoContent,
+): LogoSource {
+  // On a phone, every draw decodes an image that exceeds Skia's cache, so `image` is drawn only once.
+  const croppedImage = copyImageRect(
+    skia,
+    image,
+    getPixelRect(region, getImageSize(image), REGION_ERROR_FRACTION),
+  );
+  try {
+    return cropLogo(skia, croppedImage, {
+      margin,
+      region: findContentRegion(readImagePixels(skia, croppedImage), margin),
+    });
+  } finally {
+    croppedImage.dispose();
+  }
 }

@@ -1,17 +1,24 @@
+import type { LogoFileSizes } from 'src/domain/logo/copySize';
 import {
   LOGO_SIZE_LIMIT_BYTES,
   MAX_LOGO_PIXEL_COUNT,
 } from 'src/domain/logo/logoRules';
-import { inspectImage } from 'src/imaging/imageHeader';
+import { hasDisplayMetadata, inspectImage } from 'src/imaging/imageHeader';
+import { readImageSize } from 'src/imaging/skiaImages';
 import { LogoRefusedError } from 'src/types';
 import type { AppContext } from '../appContext';
+
+export interface LogoFile extends LogoFileSizes {
+  path: string;
+  hasDisplayMetadata: boolean;
+}
 
 /** Rejects with LogoRefusedError unless the file is a whole PNG or JPEG within the limits. It decodes no pixels. */
 export async function checkLogoFile(
   context: AppContext,
   path: string,
-): Promise<void> {
-  const { fileSystem } = context.services;
+): Promise<LogoFile> {
+  const { fileSystem, graphics } = context.services;
   const sizeBytes = await fileSystem.getSizeBytes(path);
   if (sizeBytes === 0) {
     throw new LogoRefusedError('empty', 'sizeBytes=0');
@@ -20,7 +27,8 @@ export async function checkLogoFile(
     throw new LogoRefusedError('tooManyBytes', `sizeBytes=${sizeBytes}`);
   }
 
-  const inspection = inspectImage(atob(await fileSystem.readBase64(path)));
+  const bytes = atob(await fileSystem.readBase64(path));
+  const inspection = inspectImage(bytes);
   if (inspection.status !== 'complete') {
     throw new LogoRefusedError(inspection.status, `sizeBytes=${sizeBytes}`);
   }
@@ -31,4 +39,13 @@ export async function checkLogoFile(
       `width=${width}, height=${height}`,
     );
   }
+  const hasMetadata = hasDisplayMetadata(bytes);
+  return {
+    path,
+    storedSize: inspection.size,
+    uprightSize: hasMetadata
+      ? await readImageSize(graphics, path)
+      : inspection.size,
+    hasDisplayMetadata: hasMetadata,
+  };
 }
