@@ -1,9 +1,16 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
+import * as tsx from 'tsx/cjs/api';
 import { defineConfig } from 'vite';
-import { createPrintPlugin } from './server/printPlugin';
-import { createWorkletsPlugin } from './server/workletsPlugin';
+import type * as PrintPluginModule from './server/printPlugin.ts';
+import { createWorkletsPlugin } from './server/workletsPlugin.mts';
+
+// Vite expects a config to import only native ES modules, and the printer in dev/node is not one.
+const { createPrintPlugin }: typeof PrintPluginModule = tsx.require(
+  './server/printPlugin.ts',
+  import.meta.url,
+);
 
 const PREVIEW_DIRECTORY = path.dirname(fileURLToPath(import.meta.url));
 const PROJECT_DIRECTORY = path.resolve(PREVIEW_DIRECTORY, '../..');
