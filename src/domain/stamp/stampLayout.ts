@@ -1,11 +1,10 @@
 import { fitAspectRatio } from 'src/domain/geometry';
 import type { PoppinsWeight, Rect, Size, StampLineKind } from 'src/types';
+import { hasRightToLeftCharacter } from './textDirection';
 
 const FONT_SIZE_TO_IMAGE_HEIGHT = 0.025;
 const MAX_LOGO_TO_IMAGE_WIDTH = 0.15;
 const MAX_LOGO_TO_IMAGE_HEIGHT = 0.12;
-const STARTS_WITH_RTL_LETTER =
-  /^\P{L}*(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
 export const STAMP_COLORS = {
   band: 'rgba(0, 0, 0, 0.62)',
@@ -69,5 +68,6 @@ export function hasRuleAbove(kind: StampLineKind, rowIndex: number): boolean {
 
 /** The first letter sets the paragraph direction, as `dir="auto"` does in HTML. */
 export function isRightToLeft(text: string): boolean {
-  return STARTS_WITH_RTL_LETTER.test(text);
+  const firstLetter = text.match(/\p{L}/u)?.[0] ?? '';
+  return hasRightToLeftCharacter(firstLetter);
 }

@@ -10,6 +10,7 @@ import {
   joinParts,
 } from 'src/utils/format';
 import type { StampContent } from './stampContent';
+import { isolateDirections } from './textDirection';
 
 export type StampChange = 'unstamped' | 'address' | 'note';
 
@@ -47,10 +48,12 @@ function buildLocationStatusText(content: StampContent): string {
 
 function buildIdentityText(content: StampContent): string {
   const { showInspector, showCompany } = content.stampOptions;
-  return joinParts([
-    showInspector && content.inspectorName,
-    showCompany && content.companyName,
-  ]);
+  // A line break in a pasted name would look like another row of the stamp.
+  const names = [
+    showInspector ? collapseWhitespace(content.inspectorName) : '',
+    showCompany ? collapseWhitespace(content.companyName) : '',
+  ];
+  return joinParts(isolateDirections(names.filter(name => name !== '')));
 }
 
 function buildNoteText(content: StampContent): string {

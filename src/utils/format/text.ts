@@ -8,7 +8,7 @@ export function joinParts(parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Replaces each run of white space, line breaks included, with one space. */
+/** Replaces each run of white space, line breaks and control characters with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
