@@ -8,6 +8,8 @@ const MARKER_PREFIX = 0xff;
 const APP1 = '\xff\xe1';
 const APP2_MARKER = 0xe2;
 const SEGMENT_HEADER_LENGTH = 4;
+/** 6 kB. Skia writes its ICC profile, of under 1 kB, directly after the JFIF segment. */
+const ENCODER_HEADER_BASE64_LENGTH = 8192;
 
 export interface JpegSegment {
   marker: number;
@@ -50,6 +52,12 @@ export function extractIccSegments(bytes: string): string {
     )
     .map(({ start, end }) => bytes.slice(start, end))
     .join('');
+}
+
+/** True when the JPEG that Skia encoded has an ICC profile. */
+export function hasEncoderIccProfile(jpegBase64: string): boolean {
+  const header = atob(jpegBase64.slice(0, ENCODER_HEADER_BASE64_LENGTH));
+  return extractIccSegments(header) !== '';
 }
 
 /**

@@ -4,7 +4,11 @@ import type { ExifFields } from 'src/domain/stamp/exifFields';
 import { getLogoRect } from 'src/domain/stamp/stampLayout';
 import type { Services, Size, StampLine } from 'src/types';
 import { buildExifPayload } from '../exif/buildExifPayload';
-import { extractIccSegments, insertJpegMetadata } from '../jpegSegments';
+import {
+  extractIccSegments,
+  hasEncoderIccProfile,
+  insertJpegMetadata,
+} from '../jpegSegments';
 import {
   FILTER_MODE_LINEAR,
   IMAGE_FORMAT_JPEG,
@@ -100,7 +104,7 @@ export function createStampRenderer({
       let logo: SkImage | null = null;
       try {
         logo = logoPath === null ? null : await loadImage(graphics, logoPath);
-        const iccSegments = await readIccSegments(originalPath);
+        const originalIccSegments = await readIccSegments(originalPath);
 
         const size = limitLongEdge(getImageSize(original), MAX_LONG_EDGE_PX);
         const surface = getSurface(size);
@@ -113,6 +117,10 @@ export function createStampRenderer({
           IMAGE_FORMAT_JPEG,
           JPEG_QUALITY,
         );
+        // An encoder that writes a profile has converted the pixels to it, and a JPEG holds only one.
+        const iccSegments = hasEncoderIccProfile(jpegBase64)
+          ? ''
+          : originalIccSegments;
         return insertJpegMetadata(
           jpegBase64,
           buildExifPayload(exifFields, size, iccSegments !== ''),
