@@ -1,4 +1,5 @@
 import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia';
+import { findCharacterBoundary } from 'src/domain/stamp/characterBoundary';
 import {
   getStampMetrics,
   hasRuleAbove,
@@ -15,8 +16,9 @@ import {
 import { fillRect } from '../skiaImages';
 import type { StampFonts } from './stampFonts';
 
-/** The caller disposes the paragraph. */
-export function layOutStampLine(
+const ELLIPSIS = '…';
+
+function layOutParagraph(
   skia: SkiaApi,
   fonts: StampFonts,
   line: StampLine,
@@ -26,7 +28,7 @@ export function layOutStampLine(
   const { weight, maxLineCount } = STAMP_LINE_STYLES[line.kind];
   // An ellipsis without maxLines would limit the paragraph to one line.
   const truncation = maxLineCount
-    ? { maxLines: maxLineCount, ellipsis: '…' }
+    ? { maxLines: maxLineCount, ellipsis: ELLIPSIS }
     : {};
   const paragraphStyle = {
     textAlign: TEXT_ALIGN_LEFT,
@@ -49,6 +51,25 @@ export function layOutStampLine(
     .build();
   paragraph.layout(imageSize.width - 2 * margin);
   return paragraph;
+}
+
+/** The caller disposes the paragraph. */
+export function layOutStampLine(
+  skia: SkiaApi,
+  fonts: StampFonts,
+  line: StampLine,
+  imageSize: Size,
+): SkParagraph {
+  const paragraph = layOutParagraph(skia, fonts, line, imageSize);
+  const endIndex = paragraph.getLineMetrics().pop()?.endIndex ?? 0;
+  const boundary = findCharacterBoundary(line.text, endIndex);
+  if (boundary === endIndex) {
+    return paragraph;
+  }
+  // Skia cuts between glyphs, which can part a consonant from its vowel sign.
+  paragraph.dispose();
+  const text = line.text.slice(0, boundary) + ELLIPSIS;
+  return layOutParagraph(skia, fonts, { ...line, text }, imageSize);
 }
 
 export function drawStampBand(
