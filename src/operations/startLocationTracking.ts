@@ -1,28 +1,59 @@
-import { getFixDeviceTimeMs, isLocationAllowed } from 'src/domain/location/fix';
-import type { LocationFix, Unsubscribe } from 'src/types';
+import {
+  getFixDeviceTimeMs,
+  isLiveInterval,
+  isLocationAllowed,
+} from 'src/domain/location/fix';
+import type { Clock, LocationFix, Unsubscribe } from 'src/types';
 import type { AppContext } from './appContext';
 
 // A watch goes silent when iOS pauses it, or when location was off as it started on Android.
 const WATCH_SILENCE_TIMEOUT_MS = 15_000;
 
+/** Returns a function that maps the timestamp of each fix of one watch to the device clock. */
+function createTimestampMapper(clock: Clock): (timestampMs: number) => number {
+  let previous: { timestampMs: number; receiptMs: number } | null = null;
+  return timestampMs => {
+    const nowMs = clock.getNowMs();
+    const previousTimestampMs =
+      previous &&
+      isLiveInterval(
+        timestampMs - previous.timestampMs,
+        nowMs - previous.receiptMs,
+      )
+        ? previous.timestampMs
+        : null;
+    previous = { timestampMs, receiptMs: nowMs };
+    return getFixDeviceTimeMs(timestampMs, previousTimestampMs, nowMs);
+  };
+}
+
+/** Returns the last fix, or null when its age is unknown because the device clock was set back. */
+function getFixWithKnownAge({
+  services,
+  stores,
+}: AppContext): LocationFix | null {
+  const { fix } = stores.location.getState();
+  return fix && fix.timestampMs <= services.clock.getNowMs() ? fix : null;
+}
+
 function startWatch(
-  { services, stores }: AppContext,
+  context: AppContext,
   isPrecise: boolean,
   onSilence: () => void,
 ): Unsubscribe {
+  const { services, stores } = context;
   const { clock, location } = services;
+  const mapTimestamp = createTimestampMapper(clock);
   let cancelWatchdog = clock.startTimer(onSilence, WATCH_SILENCE_TIMEOUT_MS);
-  let previousTimestampMs: number | null = null;
 
   function handleFix(fix: LocationFix): void {
-    const timestampMs = getFixDeviceTimeMs(
-      fix.timestampMs,
-      previousTimestampMs,
-      clock.getNowMs(),
-    );
-    previousTimestampMs = fix.timestampMs;
-    // A restarted watch repeats the last fix, which must keep its age.
-    if (fix.timestampMs === stores.location.getState().providerTimestampMs) {
+    const timestampMs = mapTimestamp(fix.timestampMs);
+    const lastFix = getFixWithKnownAge(context);
+    // A restarted watch reports cached fixes, which must neither renew nor replace the last fix.
+    const isRepeated =
+      fix.timestampMs === stores.location.getState().providerTimestampMs;
+    const isOlder = lastFix !== null && timestampMs < lastFix.timestampMs;
+    if (isRepeated || isOlder) {
       return;
     }
     stores.location.setState({
@@ -56,13 +87,11 @@ export function startLocationTracking(context: AppContext): Unsubscribe {
     stopWatch = null;
 
     const status = stores.permissions.getState().location;
-    const { fix } = stores.location.getState();
-    // After the device clock is set back, the age of the last fix is unknown.
-    const isFixInFuture =
-      fix !== null && fix.timestampMs > services.clock.getNowMs();
-    if (!isLocationAllowed(status) || isFixInFuture) {
-      stores.location.setState({ fix: null, hasWatchError: false });
-    }
+    stores.location.setState(
+      isLocationAllowed(status)
+        ? { fix: getFixWithKnownAge(context) }
+        : { fix: null, hasWatchError: false },
+    );
     if (isLocationAllowed(status) && services.appState.isForeground()) {
       stopWatch = startWatch(context, status === 'granted', restartWatch);
     }

@@ -28,9 +28,22 @@ export function isFixStale(fixAgeS: number | null): boolean {
 }
 
 /**
- * Returns when a fix was measured, on the device clock. The first fix of a watch can come from a
- * cache, so its own timestamp counts. A later fix whose timestamp advances is live, so its time
- * of receipt counts, even when the provider's clock differs from the device clock.
+ * True when two fixes arrived about as far apart as they were measured, as live fixes do. Fixes
+ * from a provider's cache arrive together, however far apart their timestamps are.
+ */
+export function isLiveInterval(
+  timestampIntervalMs: number,
+  receiptIntervalMs: number,
+): boolean {
+  return (
+    Math.abs(timestampIntervalMs - receiptIntervalMs) < receiptIntervalMs / 2
+  );
+}
+
+/**
+ * Returns when a fix was measured, on the device clock. With a null `previousTimestampMs` the fix
+ * can come from a cache, so its own timestamp counts. A fix that advances on the previous one is
+ * live, so its time of receipt counts, even when the provider's clock differs from the device clock.
  */
 export function getFixDeviceTimeMs(
   timestampMs: number,
