@@ -37,13 +37,17 @@ export function createAddressLookup(
     try {
       const { lat, lon } = parseCacheKey(cacheKey);
       const address = collapseWhitespace(await geocoder.reverse(lat, lon));
+      if (address === '') {
+        return { status: 'failed' };
+      }
       memoryCache.set(cacheKey, address);
       return { status: 'resolved', address };
     } catch (error) {
-      return {
-        status:
-          error instanceof GeocoderUnreachableError ? 'unreachable' : 'failed',
-      };
+      // A request that is under way when the signal is lost ends as a timeout.
+      const isUnreachable =
+        error instanceof GeocoderUnreachableError ||
+        !connectivity.isConnected();
+      return { status: isUnreachable ? 'unreachable' : 'failed' };
     }
   }
 

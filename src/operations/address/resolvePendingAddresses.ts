@@ -82,11 +82,14 @@ export function resolvePendingAddresses(context: AppContext): Promise<void> {
   });
 }
 
-/** Gives a photo whose address failed three new attempts, and makes the first one now. */
+/** Gives a photo whose address failed three new attempts, and makes the first one now. Does nothing for any other photo. */
 export async function retryAddress(
   context: AppContext,
   photoId: string,
 ): Promise<void> {
+  if (context.stores.photos.get(photoId)?.addressState !== 'failed') {
+    return;
+  }
   const photo = updatePhoto(context, photoId, {
     addressState: 'pending',
     addressAttemptCount: 0,
