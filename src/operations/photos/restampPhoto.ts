@@ -104,13 +104,17 @@ export function runWithCurrentStamp<T>(
   job: (photo: Photo) => Promise<T>,
 ): Promise<T | null> {
   return context.photoQueue.enqueue(async () => {
-    const photo = context.stores.photos.get(photoId);
+    let photo = context.stores.photos.get(photoId);
     if (!photo) {
       return null;
     }
-    const isUsable =
-      !isStampOutdated(photo) &&
-      (await resolveExistingPath(context, photo.stampedUri)) !== null;
-    return job(isUsable ? photo : await writeStampedImage(context, photo));
+    if ((await resolveExistingPath(context, photo.stampedUri)) === null) {
+      photo = await writeStampedImage(context, photo);
+    }
+    // An address can arrive while the stamp is drawn, which outdates the new stamp too.
+    while (isStampOutdated(photo)) {
+      photo = await writeStampedImage(context, photo);
+    }
+    return job(photo);
   });
 }
