@@ -19,3 +19,8 @@ export async function startPausedJob(service, methodName, startJob) {
   const result = startJob();
   return { result, resume: await paused };
 }
+
+/** A cancelled generation rejects at once, but its print continues in the queue. */
+export function waitForReportQueue(context) {
+  return context.reportQueue.enqueue(async () => {});
+}

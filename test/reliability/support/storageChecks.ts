@@ -6,7 +6,7 @@ const FILE_TRAILERS = {
   pdf: '%%EOF',
 };
 
-export function listReferencedPaths({ stores }) {
+function listReferencedPaths({ stores }) {
   const { logoUri, logoSourceUri } = stores.settings.get();
   return [
     logoUri,
