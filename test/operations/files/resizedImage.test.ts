@@ -1,0 +1,45 @@
+import { runWithResizedImage } from 'src/operations/files/resizedImage';
+import { createSolidJpeg } from '../../support/images';
+import { createTestContext } from '../../support/testContext';
+
+const SOURCE_PATH = '/documents/originals/a.jpg';
+const OPTIONS = {
+  maxSize: { width: 6, height: 8 },
+  format: 'jpeg',
+  quality: 75,
+};
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  context.services.disk.files.set(
+    SOURCE_PATH,
+    await createSolidJpeg({ width: 60, height: 80 }),
+  );
+});
+
+it.each([
+  ['resolves', async () => {}],
+  ['rejects', () => Promise.reject(new Error('EIO'))],
+])('removes the copy when consume %s', async (_name, consume) => {
+  await Promise.allSettled([
+    runWithResizedImage(context, SOURCE_PATH, OPTIONS, consume),
+  ]);
+
+  expect(Array.from(context.services.disk.files.keys())).toEqual([SOURCE_PATH]);
+});
+
+it('resolves with the result of consume when the copy cannot be removed', async () => {
+  context.services.fileSystem.removePath = () =>
+    Promise.reject(new Error('EIO'));
+
+  expect(
+    await runWithResizedImage(
+      context,
+      SOURCE_PATH,
+      OPTIONS,
+      async image => image.width,
+    ),
+  ).toBe(6);
+});
