@@ -13,8 +13,8 @@ const BASE_TOLERANCES = { transparent: 7, white: 12 };
 /** Turns the distance from the median to the upper quartile into about four standard deviations. */
 const NOISE_TOLERANCE_FACTOR = 6;
 const MAX_NOISE_TOLERANCE = 18;
-/** The letters of a tightly cropped wordmark cover the rest of its border. */
-const MIN_MARGIN_BORDER_FRACTION = 1 / 8;
+const MIN_EMPTY_BORDER_FRACTION = 1 / 3;
+const MIN_LETTER_GAP_FRACTION = 0.1;
 /** Exporters and resizers blend the outermost pixels, so the border is read just inside them. */
 const BORDER_INSET_FRACTION = 1 / 256;
 
@@ -63,21 +63,28 @@ function sampleMargin(pixels: Pixels, kind: Margin['kind']): number[] {
     (y * width + x) * BYTES_PER_PIXEL;
   const isEmpty = (offset: number): boolean =>
     INTENSITY_READERS[kind](data, offset) <= MAX_MARGIN_INTENSITY;
+  const getEmptyFraction = (offsets: number[]): number =>
+    offsets.filter(isEmpty).length / offsets.length;
+  const listPositions = (length: number): number[] =>
+    Array.from({ length: length - 2 * inset }, (_, index) => inset + index);
 
-  const border: number[] = [];
-  for (let x = inset; x < width - inset; x++) {
-    border.push(...rows.map(y => getOffset(x, y)));
-  }
-  for (let y = inset; y < height - inset; y++) {
-    border.push(...columns.map(x => getOffset(x, y)));
-  }
+  const horizontalSides = rows.map(y =>
+    listPositions(width).map(x => getOffset(x, y)),
+  );
+  const verticalSides = columns.map(x =>
+    listPositions(height).map(y => getOffset(x, y)),
+  );
+  const border = [...horizontalSides, ...verticalSides].flat();
   const corners = rows.flatMap(y => columns.map(x => getOffset(x, y)));
-  const emptyOffsets = border.filter(isEmpty);
-  // A rounded icon that fills its canvas leaves only the corners empty.
-  const hasMargin =
-    emptyOffsets.length >= border.length * MIN_MARGIN_BORDER_FRACTION ||
-    corners.every(isEmpty);
-  return hasMargin ? emptyOffsets : [];
+
+  const hasEmptyBorder = getEmptyFraction(border) >= MIN_EMPTY_BORDER_FRACTION;
+  const isRoundedIcon = corners.every(isEmpty);
+  const isCroppedWordmark = horizontalSides.every(
+    side => getEmptyFraction(side) >= MIN_LETTER_GAP_FRACTION,
+  );
+  return hasEmptyBorder || isRoundedIcon || isCroppedWordmark
+    ? border.filter(isEmpty)
+    : [];
 }
 
 /** Measures the margin's tone and noise. Returns null for a coloured background, which is part of the design. */

@@ -16,6 +16,12 @@ import {
 import type { LogoSource } from './logoSource';
 import { readImagePixels } from './readPixels';
 
+/**
+ * A fully transparent pixel is stored as black, which PDF viewers blend into the rounded corners as
+ * a grey line. At an alpha of 1/255, the pixel is still invisible but stays white.
+ */
+const CORNER_COLOR = '#FFFFFF01';
+
 /** The one image that the stamp, the live overlay and the report place. */
 export interface RenderedLogo {
   pngBase64: string;
@@ -33,6 +39,7 @@ function renderOnBackground(
   const { size, logoRect } = layout;
   return runOnSurface(skia, size, surface => {
     const canvas = surface.getCanvas();
+    canvas.clear(skia.Color(CORNER_COLOR));
     for (const { rect, color, cornerRadius } of fills) {
       fillRect(skia, canvas, rect, color, cornerRadius);
     }

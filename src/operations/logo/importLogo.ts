@@ -1,6 +1,7 @@
 import { LogoRefusedError, StorageFullError } from 'src/types';
 import type { AppContext } from '../appContext';
 import { PROCESSING_FREE_BYTES, runWithFreeSpace } from '../files/freeSpace';
+import { removeTemporaryPath } from '../files/temporaryPath';
 import { checkLogoFile } from './checkLogoFile';
 import { trimLogoFile, type ImportedLogo } from './trimLogoFile';
 
@@ -14,7 +15,7 @@ export function importLogo(
   context: AppContext,
   onPicked?: () => void,
 ): Promise<ImportedLogo | null> {
-  const { imagePicker, fileSystem } = context.services;
+  const { imagePicker } = context.services;
   return context.singleFlight.run('importLogo', async () => {
     const path = await imagePicker.pickImage();
     if (path === null) {
@@ -32,7 +33,7 @@ export function importLogo(
         ? error
         : new LogoRefusedError('unreadable', String(error));
     } finally {
-      await fileSystem.removePath(path);
+      await removeTemporaryPath(context, path);
     }
   });
 }
