@@ -1,6 +1,5 @@
 import type { Coordinates, Report } from 'src/types';
 import { SAMPLE_ADDRESS } from '../fakes/geocoder';
-import { SAMPLE_POSITION } from '../fakes/location';
 import { SAMPLE_SCENES, type SampleScene } from './scenes';
 
 /** One day's photos, and the report that holds them. */
@@ -40,7 +39,7 @@ export const SITE_VISITS: SiteVisit[] = [
   },
   {
     ageDays: 0,
-    coordinates: SAMPLE_POSITION,
+    coordinates: { lat: 40.712912, lon: -74.006148 },
     address: SAMPLE_ADDRESS,
     scenes: selectScenes(
       'rooftop',
