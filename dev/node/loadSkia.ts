@@ -2,10 +2,10 @@ import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
 import type { SkiaApi } from 'src/types';
 import { restrictSkiaToNativeApi } from '../fakes/graphics';
+import { createPremultipliedCanvasKit } from '../fakes/premultipliedCanvasKit';
 
 export async function loadSkia(): Promise<SkiaApi> {
+  const canvasKit = createPremultipliedCanvasKit(await CanvasKitInit());
   // The library declares its types once for each build, and tsc treats the copies as unrelated.
-  return restrictSkiaToNativeApi(
-    JsiSkApi(await CanvasKitInit()) as unknown as SkiaApi,
-  );
+  return restrictSkiaToNativeApi(JsiSkApi(canvasKit) as unknown as SkiaApi);
 }
