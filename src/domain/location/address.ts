@@ -5,7 +5,7 @@ import { getCoordinates, type PhotoLocation } from './fix';
 const CACHE_KEY_PLACE_COUNT = 4;
 /** The wait before the next attempt, indexed by the count of failed attempts. */
 const ATTEMPT_DELAYS_MS = [0, 30_000, 300_000];
-const MAX_ADDRESS_ACCURACY_M = 500;
+const MAX_ADDRESS_ACCURACY_M = 150;
 const MAX_OVERLAY_ADDRESS_DISTANCE_M = 30;
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -30,7 +30,7 @@ export function getPhotoCacheKey(location: PhotoLocation): string | null {
   return coordinates && getCacheKey(coordinates);
 }
 
-/** An approximate fix is kilometres wide, so the street address of its centre would be false. */
+/** An approximate or cell-tower fix spans many streets, so the address of its centre would be false. */
 export function isAccurateEnoughForAddress(fix: LocationFix): boolean {
   return fix.accuracyM === null || fix.accuracyM <= MAX_ADDRESS_ACCURACY_M;
 }

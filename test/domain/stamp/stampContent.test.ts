@@ -29,13 +29,13 @@ it('copies the switches and formats, and no other setting', () => {
 });
 
 it.each([
-  ['pending', 'a fix within 500 m', { fix: createFix({ accuracyM: 500 }) }],
+  ['pending', 'a fix within 150 m', { fix: createFix({ accuracyM: 150 }) }],
   [
     'pending',
     'a fix of unknown accuracy',
     { fix: createFix({ accuracyM: null }) },
   ],
-  ['none', 'a fix wider than 500 m', { fix: createFix({ accuracyM: 501 }) }],
+  ['none', 'a fix wider than 150 m', { fix: createFix({ accuracyM: 151 }) }],
   ['none', 'no geocoder', { hasGeocoder: false }],
   [
     'none',
