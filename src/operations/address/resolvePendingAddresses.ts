@@ -41,7 +41,10 @@ export function applyAddressResult(
     photos.forEach(photo =>
       updatePhoto(context, photo.id, { address, addressState: 'resolved' }),
     );
-    if (!stores.geocodeCache.get(cacheKey)) {
+    if (
+      !stores.geocodeCache.get(cacheKey) &&
+      !stores.geocodeCache.unreadableIds.has(cacheKey)
+    ) {
       stores.geocodeCache.save(cacheKey, {
         key: cacheKey,
         address,

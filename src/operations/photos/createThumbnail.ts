@@ -1,4 +1,3 @@
-import { limitLongEdge } from 'src/domain/geometry';
 import type { Photo, ResizeOptions } from 'src/types';
 import type { AppContext } from '../appContext';
 import { runFileTransaction } from '../files/fileTransaction';
@@ -6,23 +5,22 @@ import { allocateFilePath, resolvePath } from '../files/paths';
 import { runWithResizedImage } from '../files/resizedImage';
 import { updatePhoto } from './updatePhoto';
 
-const THUMBNAIL_LONG_EDGE_PX = 512;
-const THUMBNAIL_QUALITY = 75;
+// The box is square because iOS fits a rotated original into it twice: as stored, then upright.
+const THUMBNAIL_OPTIONS: ResizeOptions = {
+  maxSize: { width: 512, height: 512 },
+  format: 'jpeg',
+  quality: 75,
+};
 
 async function writeThumbnail(
   context: AppContext,
   photo: Photo,
 ): Promise<void> {
   const thumbnailUri = await allocateFilePath(context, 'thumbnails');
-  const options: ResizeOptions = {
-    maxSize: limitLongEdge(photo, THUMBNAIL_LONG_EDGE_PX),
-    format: 'jpeg',
-    quality: THUMBNAIL_QUALITY,
-  };
   await runWithResizedImage(
     context,
     resolvePath(context, photo.originalUri),
-    options,
+    THUMBNAIL_OPTIONS,
     image =>
       runFileTransaction(context, [thumbnailUri], async () => {
         await context.services.fileSystem.moveFile(
