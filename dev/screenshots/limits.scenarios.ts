@@ -40,7 +40,7 @@ async function captureMainScreens({
   await tapControl('Reports');
   await captureState('reports');
   await tapControl(/5 photos/);
-  await page.locator('canvas').first().waitFor();
+  await page.getByTestId('pdf-page-1').waitFor();
   await captureState('report');
   await tapControl('Back');
   await tapControl('Back');

@@ -120,7 +120,7 @@ addScenario(
       { times: 1 },
     );
     await tapControl(/^Rooftop installation check/);
-    await page.locator('canvas').first().waitFor();
+    await page.getByTestId('pdf-page-1').waitFor();
     await captureState('preview');
     await tapControl('Save');
     await captureState('saved', 'Saved to');
@@ -161,7 +161,7 @@ addScenario(
     await tapControl('Regenerate');
     await captureState('outdated-empty-generating', 'Preparing photo');
     await tapControl(/No photos left/);
-    await page.locator('canvas').first().waitFor();
+    await page.getByTestId('pdf-page-1').waitFor();
     await captureState('no-photos-left');
   },
 );

@@ -61,6 +61,14 @@ export function addScenario(
       }
     }
 
+    // A phone has no pointer to rest on a control.
+    await page.addInitScript(() => {
+      window.addEventListener(
+        'pointerenter',
+        event => event.stopPropagation(),
+        true,
+      );
+    });
     await page.setViewportSize(PHONES[phone].viewport);
     await app.open({
       safeAreaInsets: PHONES[phone].safeAreaInsets,

@@ -5,7 +5,6 @@ const MIN_PIXEL_RATIO = 2;
 const PAGE_STYLE = {
   display: 'flex',
   background: '#FFFFFF',
-  boxShadow: '0 2px 10px rgba(17, 24, 39, 0.16)',
 };
 const CANVAS_STYLE = { width: '100%' };
 

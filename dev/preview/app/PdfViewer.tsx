@@ -63,5 +63,5 @@ export function PdfViewer({
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, alignSelf: 'stretch' },
-  pages: { gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
+  pages: { gap: 12, paddingBottom: 12 },
 });

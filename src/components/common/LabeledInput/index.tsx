@@ -4,7 +4,7 @@ import { INPUT_TEXT_STYLE, RADII, SIZES, SPACING, useColors } from 'src/theme';
 import Icon, { type IconName } from '../Icon';
 import Typography from '../Typography';
 
-const MAX_MULTILINE_HEIGHT = 140;
+const MAX_MULTILINE_HEIGHT = 116;
 
 export interface LabeledInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -113,10 +113,9 @@ const styles = StyleSheet.create({
   },
   inputAfterIcon: { paddingLeft: SIZES.touchTarget },
   multilineInput: {
-    minHeight: 72,
+    minHeight: SIZES.touchTarget,
     maxHeight: MAX_MULTILINE_HEIGHT,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.md,
+    marginVertical: SPACING.md,
     textAlignVertical: 'top',
   },
 });

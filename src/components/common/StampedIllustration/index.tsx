@@ -12,12 +12,15 @@ import StampOverlay, { type StampOverlayProps } from '../StampOverlay';
 interface StampedIllustrationProps extends StampOverlayProps {
   label: string;
   source: ImageSourcePropType;
+  /** Enlarges the illustration from its top right corner. */
+  zoom?: number;
   style: StyleProp<ViewStyle>;
 }
 
 export default function StampedIllustration({
   label,
   source,
+  zoom = 1,
   style,
   ...overlayProps
 }: StampedIllustrationProps): ReactElement {
@@ -28,7 +31,13 @@ export default function StampedIllustration({
       aria-label={label}
       style={[styles.frame, style]}
     >
-      <Image source={source} style={styles.image} />
+      <Image
+        source={source}
+        style={[
+          styles.image,
+          { width: `${zoom * 100}%`, height: `${zoom * 100}%` },
+        ]}
+      />
       <StampOverlay {...overlayProps} />
     </View>
   );
@@ -36,5 +45,5 @@ export default function StampedIllustration({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  image: { position: 'absolute', width: '100%', height: '100%' },
+  image: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -45,6 +45,12 @@ export default function Camera({
   });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const capture = useJob('capturePhoto', setErrorMessage);
+
+  // A capture error is stale once the user has left to deal with it.
+  useEffect(
+    () => navigation.addListener('blur', () => setErrorMessage(null)),
+    [navigation],
+  );
 
   const insets = useSafeAreaInsets();
   const screenSize = useSafeAreaFrame();

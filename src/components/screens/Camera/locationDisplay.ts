@@ -70,8 +70,7 @@ export function getLocationWarning({
   }
   if (hasWatchError && (fix === null || isFixStale(getFixAgeS(fix, nowMs)))) {
     return {
-      message:
-        'No location signal. Check that location is switched on for this phone.',
+      message: 'No location signal. Check that location is switched on.',
       remedy: null,
     };
   }

@@ -67,7 +67,7 @@ export default function Permissions({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { gap: SPACING.md, padding: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   mark: { width: 36, height: 36 },
   privacy: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.xs },

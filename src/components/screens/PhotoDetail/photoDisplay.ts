@@ -90,7 +90,7 @@ export function describeStampChange(
   }
   const messages = {
     unstamped: 'Saved, but not stamped yet.',
-    address: 'The stamp’s address line is out of date.',
+    address: 'The stamp is out of date.',
     note: 'The note has changed.',
   };
   return { icon: 'stamper', message: messages[change] };

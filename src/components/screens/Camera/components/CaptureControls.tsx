@@ -14,7 +14,7 @@ import {
 } from 'src/theme';
 import type { Photo } from 'src/types';
 
-export const MIN_CONTROLS_HEIGHT = 108;
+export const MIN_CONTROLS_HEIGHT = 120;
 
 const TILE_SIZE = 56;
 const TILE_RADIUS = 16;

@@ -6,6 +6,12 @@ import type { LogoImage, Size } from 'src/types';
 
 /** The logo shows as large as it is on a photo that fills a phone's screen. */
 const PHOTO_SIZE: Size = { width: 420, height: 560 };
+const PHOTO_ZOOM = 1.9;
+
+const PHOTOS = [
+  { label: 'The logo on a bright photo', source: ILLUSTRATIONS.brightSite },
+  { label: 'The logo on a dark photo', source: ILLUSTRATIONS.darkSite },
+];
 
 interface PhotoPreviewsProps {
   logo: LogoImage | null;
@@ -16,22 +22,18 @@ export default function PhotoPreviews({
 }: PhotoPreviewsProps): ReactElement {
   return (
     <View style={styles.row}>
-      <StampedIllustration
-        label="The logo on a bright photo"
-        source={ILLUSTRATIONS.brightSite}
-        lines={[]}
-        logo={logo}
-        photoSize={PHOTO_SIZE}
-        style={styles.photo}
-      />
-      <StampedIllustration
-        label="The logo on a dark photo"
-        source={ILLUSTRATIONS.darkSite}
-        lines={[]}
-        logo={logo}
-        photoSize={PHOTO_SIZE}
-        style={styles.photo}
-      />
+      {PHOTOS.map(({ label, source }) => (
+        <StampedIllustration
+          key={label}
+          label={label}
+          source={source}
+          zoom={PHOTO_ZOOM}
+          lines={[]}
+          logo={logo}
+          photoSize={PHOTO_SIZE}
+          style={styles.photo}
+        />
+      ))}
     </View>
   );
 }

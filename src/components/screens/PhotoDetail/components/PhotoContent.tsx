@@ -38,7 +38,12 @@ export default function PhotoContent({
   const note = useNote(photo);
   const addressRetry = useJob('retryAddress');
   const discardGuard = useDiscardGuard(note.errorMessage !== null);
-  const [viewportSize, setViewportSize] = useState<Size>(useSafeAreaFrame());
+  const { width, height } = useSafeAreaFrame();
+  // A low first estimate keeps the focused note in view, so that nothing scrolls.
+  const [viewportSize, setViewportSize] = useState<Size>({
+    width,
+    height: height / 2,
+  });
   const [isEditingNote, setIsEditingNote] = useState(isNewCapture);
 
   const stampChange = getStampChange(photo);
