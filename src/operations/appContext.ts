@@ -22,6 +22,8 @@ export interface AppContext {
   /** Runs report generations, because the PDF writer cannot overlap calls. */
   reportQueue: SerialQueue;
   singleFlight: SingleFlight;
+  /** The clean-up after the previous process, once it has started. */
+  recovery: Promise<void> | null;
 }
 
 export function createAppContext(services: Services): AppContext {
@@ -34,5 +36,6 @@ export function createAppContext(services: Services): AppContext {
     photoQueue: createSerialQueue(),
     reportQueue: createSerialQueue(),
     singleFlight: createSingleFlight(),
+    recovery: null,
   };
 }

@@ -8,10 +8,9 @@ import { startLocationTracking } from './startLocationTracking';
 
 /** The work that must finish before the first screen shows. It never rejects. */
 export async function prepareApp(context: AppContext): Promise<void> {
-  await Promise.all([
-    recoverInterruptedWork(context),
-    refreshPermissions(context),
-  ]);
+  // Android can mount the app again in the same process, while earlier jobs are still running.
+  context.recovery ??= recoverInterruptedWork(context);
+  await Promise.all([context.recovery, refreshPermissions(context)]);
 }
 
 /** Starts the work that continues for as long as the app runs. Call it after `prepareApp`. */
