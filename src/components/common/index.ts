@@ -27,3 +27,4 @@ export { default as TextButton, type ButtonAction } from './TextButton';
 export { default as ThemeScope } from './ThemeScope';
 export { default as Thumbnail } from './Thumbnail';
 export { default as Typography } from './Typography';
+export { useAnnouncement } from './useAnnouncement';

@@ -4,6 +4,7 @@ import { RADII, SIZES, SPACING, useColors, type Tone } from 'src/theme';
 import Icon, { type IconName } from '../Icon';
 import TextButton, { type ButtonAction } from '../TextButton';
 import Typography from '../Typography';
+import { useAnnouncement } from '../useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -25,6 +26,7 @@ export default function Banner({
   action,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       style={[
@@ -36,7 +38,6 @@ export default function Banner({
       <Icon name={icon} color={tone} />
       <Typography
         role="alert"
-        aria-live="polite"
         variant="footnote"
         color={tone}
         style={styles.message}

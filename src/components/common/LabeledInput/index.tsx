@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { INPUT_TEXT_STYLE, RADII, SIZES, SPACING, useColors } from 'src/theme';
 import Icon, { type IconName } from '../Icon';
 import Typography from '../Typography';
+import { useAnnouncement } from '../useAnnouncement';
 
 const MAX_MULTILINE_HEIGHT = 116;
 
@@ -25,6 +26,7 @@ export default function LabeledInput({
   ...inputProps
 }: LabeledInputProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(errorMessage);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const borderColor = errorMessage ? colors.error : validBorderColor;
@@ -76,12 +78,7 @@ export default function LabeledInput({
         />
       </View>
       {errorMessage ? (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="error"
-        >
+        <Typography role="alert" variant="caption" color="error">
           {errorMessage}
         </Typography>
       ) : null}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CARD_SHADOW, RADII, SPACING, useColors } from 'src/theme';
 import Typography from '../Typography';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface LoadingViewProps {
   message: string;
@@ -12,16 +13,12 @@ export default function LoadingView({
   message,
 }: LoadingViewProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(message);
   return (
     <View style={styles.overlay}>
       <View style={[styles.chip, { backgroundColor: colors.elevatedSurface }]}>
         <ActivityIndicator color={colors.primary} />
-        <Typography
-          aria-live="polite"
-          variant="footnote"
-          weight={500}
-          style={styles.message}
-        >
+        <Typography variant="footnote" weight={500} style={styles.message}>
           {message}
         </Typography>
       </View>

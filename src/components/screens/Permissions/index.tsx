@@ -50,17 +50,17 @@ export default function Permissions({
             {describeNetworkUse(services.geocoder !== null)}
           </Typography>
         </View>
+        <View style={styles.footer}>
+          <Button
+            label="Add name and logo"
+            onPress={() => finishOnboarding(['Camera', 'Settings'])}
+          />
+          <TextButton
+            label="Go to camera"
+            onPress={() => finishOnboarding(['Camera'])}
+          />
+        </View>
       </ScrollView>
-      <View style={styles.footer}>
-        <Button
-          label="Add name and logo"
-          onPress={() => finishOnboarding(['Camera', 'Settings'])}
-        />
-        <TextButton
-          label="Go to camera"
-          onPress={() => finishOnboarding(['Camera'])}
-        />
-      </View>
     </SafeAreaView>
   );
 }
@@ -72,9 +72,5 @@ const styles = StyleSheet.create({
   mark: { width: 36, height: 36 },
   privacy: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.xs },
   privacyText: { flex: 1 },
-  footer: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  footer: { gap: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import {
   Icon,
   Typography,
+  useAnnouncement,
   type ButtonAction,
   type IconName,
 } from 'src/components/common';
@@ -35,10 +36,10 @@ interface ViewfinderWarningsProps {
 
 /** Opaque, unlike a Banner, because it lies over the camera image. */
 function Warning({ tone, icon, message, action }: WarningProps): ReactElement {
+  useAnnouncement(message);
   return (
     <Pressable
       role={action ? 'button' : 'alert'}
-      aria-live="polite"
       onPress={action?.onPress}
       style={({ pressed }) => [
         styles.warning,

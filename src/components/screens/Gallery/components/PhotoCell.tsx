@@ -56,7 +56,11 @@ function PhotoCell({
         `Photo at ${time}`,
         ...badges.map(badge => badge.label),
       ])}
-      accessibilityState={isSelecting ? { checked: isSelected } : {}}
+      // On iOS, this button passes `selected` to VoiceOver but not `checked`.
+      accessibilityState={{
+        checked: isSelecting ? isSelected : undefined,
+        selected: isSelected,
+      }}
       activeOpacity={PRESSED_OPACITY}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={isSelecting ? toggleSelected : () => onOpen?.(photo.id)}

@@ -53,6 +53,8 @@ export default function StampedImage({
         >
           <Image
             source={{ uri }}
+            // Android otherwise decodes a file once, at the view's size, which is small while the keyboard is open.
+            resizeMethod="scale"
             fadeDuration={0}
             onError={() => setFailedUri(uri)}
             style={StyleSheet.absoluteFill}

@@ -113,6 +113,8 @@ export default function ZoomableImage({
           accessible
           aria-label="Stamped photo. Pinch or double-tap to zoom."
           source={{ uri }}
+          // Android otherwise limits a decoded image to 2048 px.
+          resizeMethod="none"
           fadeDuration={0}
           style={[scalePixelSize(imageSize, LAYOUT_SCALE), zoomStyle]}
         />
