@@ -47,6 +47,8 @@ export function addScenario(
       if (expectedText !== undefined) {
         await user.findText(expectedText).waitFor();
       }
+      const firstPdfPage = page.getByTestId('pdf-page-1');
+      const hasPdfPage = await firstPdfPage.isVisible();
       stateCount++;
       const fileName = `${scenarioName}-${String(stateCount).padStart(
         2,
@@ -55,6 +57,10 @@ export function addScenario(
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_DELAY_MS);
+        if (hasPdfPage) {
+          // The viewer reloads its document when the theme changes.
+          await firstPdfPage.waitFor();
+        }
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, colorScheme, fileName),
         });

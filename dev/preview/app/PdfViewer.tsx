@@ -29,22 +29,25 @@ export function PdfViewer({
 
   useEffect(() => {
     const loadingTask = getDocument({ url: uri });
-    loadingTask.promise.then(loadPages).then(
+    let isCurrent = true;
+    const loading = loadingTask.promise.then(loadPages).then(
       loadedPages => {
-        if (!loadingTask.destroyed) {
+        if (isCurrent) {
           setPages(loadedPages);
           onLoad();
         }
       },
       () => {
-        if (!loadingTask.destroyed) {
+        if (isCurrent) {
           onError();
         }
       },
     );
     return () => {
       setPages([]);
-      loadingTask.destroy();
+      isCurrent = false;
+      // pdf.js throws in its worker when a task is destroyed while it loads.
+      loading.then(() => loadingTask.destroy());
     };
   }, [uri, onLoad, onError]);
 
