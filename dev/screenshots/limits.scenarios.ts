@@ -20,6 +20,11 @@ const LONG_REPORT = {
   site: 'W'.repeat(MAX_TEXT_LENGTHS.site),
 };
 
+// A browser has no system text size. Icons, stamps and pictures do not scale on a phone either.
+const LARGE_TEXT_CSS = `
+  :is(div, h1)[dir='auto']:not([aria-hidden], [role='img'] *, [data-testid='stamp-band'] *) { zoom: 1.3; }
+  input, textarea { font-size: 19.5px !important; }`;
+
 async function captureMainScreens({
   page,
   findText,
@@ -85,6 +90,15 @@ addScenario(
       note: 'W'.repeat(MAX_TEXT_LENGTHS.note),
       address: ''.padEnd(300, 'Example Industrial Estate, '),
     });
+    await captureMainScreens(tools);
+  },
+);
+
+addScenario(
+  'small-large-text',
+  { phone: 'small', hasSampleData: true },
+  async tools => {
+    await tools.page.addStyleTag({ content: LARGE_TEXT_CSS });
     await captureMainScreens(tools);
   },
 );
