@@ -85,6 +85,14 @@ describe('project.pbxproj', () => {
   });
 });
 
+describe('AppDelegate.swift', () => {
+  it('disables the HTTP cache', () => {
+    expect(readProjectFile('ios/Waystamp/AppDelegate.swift')).toContain(
+      'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0,',
+    );
+  });
+});
+
 describe('SceneDelegate.swift', () => {
   it('starts the component that app.json names', () => {
     expect(readProjectFile('ios/Waystamp/SceneDelegate.swift')).toContain(
