@@ -139,6 +139,7 @@ describe('status', () => {
       'ready',
     ],
     [[...START_EVENTS, 'onError'], 'error'],
+    [[...START_EVENTS, 'onError', 'onStopped', 'onStarted'], 'ready'],
   ])('after %j is %s', async (eventNames, expected) => {
     await renderPreview();
 

@@ -41,7 +41,11 @@ export function useSessionState(
     state: getState(),
     listeners: {
       onConfigured: () => setIsConfigured(true),
-      onStarted: () => setIsStarted(true),
+      onStarted() {
+        setIsStarted(true);
+        // A failed session starts again when its screen or the app becomes active.
+        setHasFailed(false);
+      },
       onStopped: () => setIsStarted(false),
       onInterruptionStarted: () => setIsInterrupted(true),
       onInterruptionEnded: () => setIsInterrupted(false),
