@@ -45,3 +45,7 @@ body,
 textarea {
   field-sizing: content;
 }
+
+input::placeholder {
+  text-overflow: ellipsis;
+}

@@ -23,5 +23,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: DARK_COLORS.background,
   },
-  mark: { width: 120, height: 120 },
+  mark: { width: 128, height: 128 },
 });

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     height: TOOLBAR_HEIGHT,
     paddingHorizontal: SPACING.md,
   },

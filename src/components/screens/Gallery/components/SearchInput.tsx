@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.touchTarget,
-    paddingLeft: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
   },
 });

@@ -111,11 +111,7 @@ export default function PhotoRow({
           <Typography variant="bodySmall" weight={500} numberOfLines={1}>
             {note}
           </Typography>
-          <Typography
-            variant="caption"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-          >
+          <Typography variant="caption" color="onSurfaceVariant">
             {photo ? describeCaptureTime(photo, now) : 'Photo unavailable'}
           </Typography>
         </View>
