@@ -9,6 +9,8 @@ import {
 
 /** Reserved on Windows, Android or iOS, or special in a file URI; also controls and lone surrogates. */
 const UNSAFE_CHARACTERS = /[\\/:*?"<>|%#\p{Cc}\p{Cs}]/gu;
+/** Pasted text can carry direction controls, which would show the date and the extension reversed. */
+const DIRECTION_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
 /** File systems allow 255 bytes, of which the date and the extension need 15. */
 const MAX_TITLE_BYTES = 200;
 
@@ -28,6 +30,7 @@ export function buildReportFileName(
 ): string {
   // A leading dot would hide the file.
   const safeTitle = title
+    .replace(DIRECTION_CONTROLS, '')
     .replace(UNSAFE_CHARACTERS, ' ')
     .replace(/^[.\s]+/, '');
   const baseName =
