@@ -11,6 +11,8 @@ import {
 /** Indexed by photos per page. More lines would squeeze the photo off the page. */
 const MAX_NOTE_LINE_COUNTS = { 1: 20, 2: 8 };
 const JOINED_LINE_SEPARATOR = ' | ';
+/** A printed line holds this many of the widest common characters: `W` and CJK. */
+const MIN_CHARACTERS_PER_LINE = 58;
 
 export interface CaptionField {
   label: string;
@@ -56,12 +58,25 @@ export function buildCaptionRows(
         value: altitudeM === null ? '' : formatAltitude(altitudeM),
       },
       { label: 'Inspector', value: photo.inspectorName },
+    ],
+    [
+      { label: 'Address', value: photo.address ?? '' },
       { label: 'Location status', value: formatLocationStatus(photo) },
     ],
-    [{ label: 'Address', value: photo.address ?? '' }],
     [{ label: 'Note', value: formatNote(photo.note, perPage) }],
   ];
   return rows
     .map(row => row.filter(field => field.value !== ''))
     .filter(row => row.length > 0);
+}
+
+/** Returns a high estimate of the printed lines. The document has no script that could measure them. */
+export function estimateLineCount(rows: CaptionField[][]): number {
+  return rows
+    .map(row => row.map(field => field.value).join(' '))
+    .flatMap(text => text.split('\n'))
+    .reduce(
+      (sum, line) => sum + Math.ceil(line.length / MIN_CHARACTERS_PER_LINE),
+      0,
+    );
 }

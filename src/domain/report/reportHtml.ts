@@ -1,12 +1,17 @@
 import escapeHtml from 'escape-html';
 import type { Photo } from 'src/types';
-import { buildCaptionRows, type CaptionField } from './caption';
+import {
+  buildCaptionRows,
+  estimateLineCount,
+  type CaptionField,
+} from './caption';
+import { getFrameLayout } from './pageLayout';
 import { getPageCount, type ReportDefinition } from './reportRules';
 import { buildReportCss, type ReportTheme } from './reportStyles';
 
-/** Above these character counts the text is set smaller, which leaves more room for the photos. */
-const COMPACT_HEADER_LENGTH = 150;
-const COMPACT_CAPTION_LENGTH = 560;
+// Longer text is set smaller, which leaves more room for the photos.
+const MAX_FULL_SIZE_LENGTHS = { companyName: 44, title: 56, site: 40 };
+const MAX_FULL_SIZE_CAPTION_LINE_COUNTS = { 1: 24, 2: 10 };
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
@@ -26,62 +31,74 @@ export interface ReportContent {
   theme: ReportTheme;
 }
 
+function getSizeClass(size: number, maxFullSize: number): string {
+  return size > maxFullSize ? 'compact' : '';
+}
+
 function buildTextElement(className: string, text: string): string {
-  return text === ''
-    ? ''
-    : `<div class="${className}" dir="auto">${escapeHtml(text)}</div>`;
+  return `<div class="${className}" dir="auto">${escapeHtml(text)}</div>`;
 }
 
-function buildHeader({
-  definition: { title, site },
-  companyName,
-  generationDate,
-  theme,
-}: ReportContent): string {
-  const isCompact =
-    [title, site, companyName].join('').length > COMPACT_HEADER_LENGTH;
+function buildBrand({ companyName, theme }: ReportContent): string {
   const logoHtml = theme.logo ? '<div class="logo"></div>' : '';
-  const siteHtml = site ? `<bdi>${escapeHtml(site)}</bdi> · ` : '';
-  return `<header class="${isCompact ? 'compact' : ''}">
-<div class="brand">${logoHtml}${buildTextElement('company', companyName)}</div>
-<div class="heading">
-<h1 dir="auto">${escapeHtml(title)}</h1>
-<div class="subtitle">${siteHtml}<span class="date">${generationDate}</span></div>
-</div>
-</header>`;
-}
-
-function buildCaptionRow(fields: CaptionField[]): string {
-  const fieldsHtml = fields.map(
-    ({ label, value }) =>
-      `<div class="field">${buildTextElement('label', label)}${buildTextElement(
-        'value',
-        value,
-      )}</div>`,
+  if (companyName === '') {
+    return theme.logo ? `<div class="brand">${logoHtml}</div>` : '';
+  }
+  const sizeClass = getSizeClass(
+    companyName.length,
+    MAX_FULL_SIZE_LENGTHS.companyName,
   );
-  return `<div class="row">${fieldsHtml.join('')}</div>`;
+  const companyHtml = buildTextElement(`company ${sizeClass}`, companyName);
+  return `<div class="brand with-company">${logoHtml}${companyHtml}</div>`;
 }
 
-function buildSlot(
-  { definition, images }: ReportContent,
-  imageIndex: number,
-): string {
-  if (imageIndex >= images.length) {
+function buildHeading({ definition, generationDate }: ReportContent): string {
+  const { title } = definition;
+  const site = definition.site ?? '';
+  const titleClass = getSizeClass(title.length, MAX_FULL_SIZE_LENGTHS.title);
+  const siteClass = getSizeClass(site.length, MAX_FULL_SIZE_LENGTHS.site);
+  const siteHtml = site === '' ? '' : `<bdi>${escapeHtml(site)}</bdi> · `;
+  return `<div class="heading">
+<h1 class="${titleClass}" dir="auto">${escapeHtml(title)}</h1>
+<div class="subtitle ${siteClass}">${siteHtml}<span class="date">${generationDate}</span></div>
+</div>`;
+}
+
+function buildField({ label, value }: CaptionField): string {
+  const valueHtml = buildTextElement('value', value);
+  return `<div class="field"><div class="label">${label}</div>${valueHtml}</div>`;
+}
+
+function buildCaption({ definition }: ReportContent, photo: Photo): string {
+  const rows = buildCaptionRows(photo, definition);
+  const sizeClass = getSizeClass(
+    estimateLineCount(rows),
+    MAX_FULL_SIZE_CAPTION_LINE_COUNTS[definition.perPage],
+  );
+  const rowsHtml = rows
+    .map(fields => `<div class="row">${fields.map(buildField).join('')}</div>`)
+    .join('');
+  return `<div class="caption ${sizeClass}">${rowsHtml}</div>`;
+}
+
+function buildSlot(content: ReportContent, imageIndex: number): string {
+  if (imageIndex >= content.images.length) {
     return '<div class="slot"></div>';
   }
-  const { photo, jpegBase64 } = images[imageIndex];
-  const rows = buildCaptionRows(photo, definition);
-  const captionLength = rows
-    .flat()
-    .reduce((sum, field) => sum + field.value.length, 0);
-  const isCompact =
-    definition.perPage === 2 && captionLength > COMPACT_CAPTION_LENGTH;
+  const { photo, jpegBase64 } = content.images[imageIndex];
   const photoNumber = imageIndex + 1;
+  const { isFullWidth, maxHeightPx } = getFrameLayout(
+    photo,
+    content.definition.perPage,
+    content.theme.paperSize,
+  );
+  const frameClass = isFullWidth ? 'frame full-width' : 'frame';
   return `<div class="slot">
-<div class="photo"><img alt="Photo ${photoNumber}" src="data:image/jpeg;base64,${jpegBase64}"><div class="number">${photoNumber}</div></div>
-<div class="caption ${isCompact ? 'compact' : ''}">${rows
-    .map(buildCaptionRow)
-    .join('')}</div>
+<div class="${frameClass}" style="max-height: ${maxHeightPx}px">
+<img alt="Photo ${photoNumber}" src="data:image/jpeg;base64,${jpegBase64}">
+<div class="number">${photoNumber}</div>
+</div>
+${buildCaption(content, photo)}
 </div>`;
 }
 
@@ -95,12 +112,12 @@ function buildPage(
   const slots = Array.from({ length: perPage }, (_, slotIndex) =>
     buildSlot(content, pageIndex * perPage + slotIndex),
   );
+  const senderHtml = `<bdi>${escapeHtml(content.companyName)}</bdi>`;
+  const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
   return `<section class="page">
-${buildHeader(content)}
+<header>${buildBrand(content)}${buildHeading(content)}</header>
 ${slots.join('\n')}
-<footer><div class="sender"><bdi>${escapeHtml(
-    content.companyName,
-  )}</bdi></div><div>Page ${pageIndex + 1} of ${pageCount}</div></footer>
+<footer><div class="sender">${senderHtml}</div><div>${pageLabel}</div></footer>
 </section>`;
 }
 

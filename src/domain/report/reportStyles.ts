@@ -1,5 +1,6 @@
 import { fitAspectRatio } from 'src/domain/geometry';
 import type { PaperSize, PoppinsWeight, Size } from 'src/types';
+import { NUMBER_GUTTER_PX, PAGE_MARGIN_PX, PAGE_SIZES_PX } from './pageLayout';
 
 export const REPORT_FONT_WEIGHTS: PoppinsWeight[] = [400, 600];
 export const REPORT_COLORS = {
@@ -12,20 +13,23 @@ export const REPORT_COLORS = {
 /** 45 × 16 mm in CSS pixels. */
 export const HEADER_LOGO_BOX: Size = { width: 170, height: 60 };
 
-// With a fixed pixel width, Chromium and WebKit print at the same scale. A page is 22 px shorter
-// than its sheet, so that rounding never spills onto a blank sheet.
-const PAGE_SIZES_PX: Record<PaperSize, Size> = {
-  a4: { width: 794, height: 1100 },
-  letter: { width: 816, height: 1034 },
-};
+/** A fraction of the geometric mean of a padded logo's sides. A corner of this radius cuts only padding. */
+const LOGO_CLIP_RADIUS_FRACTION = 0.25;
+
+export interface ReportLogo {
+  pngBase64: string;
+  aspectRatio: number;
+  hasLightBackground: boolean;
+}
 
 export interface ReportTheme {
   paperSize: PaperSize;
   accentColor: string;
-  logo: { pngBase64: string; aspectRatio: number } | null;
+  logo: ReportLogo | null;
   fonts: { weight: PoppinsWeight; base64: string }[];
 }
 
+// Older Android WebViews lack `gap`, `inset` and `aspect-ratio`.
 const LAYOUT_CSS = `
 @page { margin: 0; }
 * { box-sizing: border-box; margin: 0; }
@@ -35,38 +39,47 @@ body {
   font-variant-ligatures: no-common-ligatures;
   word-break: break-word;
   -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
-.page { display: flex; flex-direction: column; overflow: hidden; padding: 40px 48px 10px; }
+.page { display: flex; flex-direction: column; overflow: hidden; padding: 40px ${PAGE_MARGIN_PX}px 10px; }
 .page + .page { page-break-before: always; }
 
 header { display: flex; flex: none; align-items: center; padding-bottom: 14px; border-bottom: 3px solid var(--accent); }
-.brand { display: flex; flex: none; align-items: center; min-height: ${HEADER_LOGO_BOX.height}px; }
-.company { max-width: 300px; margin-right: 16px; font-size: 14px; font-weight: 600; line-height: 18px; }
-.heading { flex: 1; min-width: 0; text-align: right; }
+.brand { display: flex; flex: none; align-items: center; margin-right: 16px; }
+.company { max-width: 260px; font-size: 14px; font-weight: 600; line-height: 18px; }
+.company.compact { font-size: 11px; line-height: 15px; }
+.heading { flex: 1; min-width: 0; text-align: left; }
+.brand + .heading { text-align: right; }
 h1 { font-size: 19px; font-weight: 600; line-height: 25px; }
+h1.compact { font-size: 13px; line-height: 17px; }
 .subtitle { margin-top: 2px; color: ${REPORT_COLORS.secondaryText}; }
 .date { white-space: nowrap; }
-header.compact h1 { font-size: 13px; line-height: 17px; }
-header.compact .company, header.compact .subtitle { font-size: 10px; line-height: 13px; }
+.subtitle.compact, .caption.compact { font-size: 10px; line-height: 13px; }
 
 .slot { display: flex; flex: 1 1 0; flex-direction: column; min-height: 0; padding: 12px 0 10px; }
 .slot + .slot:not(:empty) { border-top: 1px solid ${REPORT_COLORS.rule}; }
-.photo { position: relative; flex: 1 1 0; min-height: 0; margin-bottom: 3px; border-radius: 10px; background: ${REPORT_COLORS.photoFrame}; }
-.photo img { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
+.frame { position: relative; flex: 1 1 0; min-height: 0; margin-bottom: 3px; border-radius: 10px; background: ${REPORT_COLORS.photoFrame}; }
+.frame img { position: absolute; top: 0; left: 0; width: 100%; height: 100%; padding: 0 ${NUMBER_GUTTER_PX}px; object-fit: contain; }
+.frame.full-width img { padding: ${NUMBER_GUTTER_PX}px 0; }
 .number {
-  position: absolute; top: 9px; left: 9px; min-width: 31px; padding: 4px 8px; border-radius: 12px;
-  background: var(--accent); color: ${REPORT_COLORS.paper}; font-weight: 600; text-align: center;
+  position: absolute; top: 9px; left: 7px; width: 29px; border-radius: 12px;
+  background: var(--accent); color: ${REPORT_COLORS.paper}; font-size: 11px; font-weight: 600;
+  line-height: 24px; text-align: center; white-space: nowrap;
 }
 .caption { flex: none; }
-.caption.compact { font-size: 10px; line-height: 13px; }
-.row { display: flex; flex-wrap: wrap; margin-right: -36px; }
-.field { margin: 7px 36px 0 0; }
+.caption.compact { padding-top: 3px; }
+.row { display: flex; flex-wrap: wrap; margin-right: -24px; }
+.field { margin: 7px 24px 0 0; }
+.row:first-child .field { flex-grow: 1; text-align: left; }
 .label {
   color: ${REPORT_COLORS.secondaryText}; font-size: 8.5px; font-weight: 600; line-height: 13px;
   letter-spacing: 0.4px; text-transform: uppercase;
 }
-.value { white-space: pre-line; }
+.value { white-space: pre-line; unicode-bidi: plaintext; }
+.compact .field { display: flex; align-items: baseline; margin-top: 4px; }
+.compact .label { flex: none; margin-right: 6px; }
+.compact .field:first-child .label { min-width: 70px; }
 
 footer {
   display: flex; flex: none; padding-top: 10px; border-top: 1px solid ${REPORT_COLORS.rule};
@@ -74,20 +87,20 @@ footer {
 }
 .sender { flex: 1; min-width: 0; margin-right: 24px; overflow: hidden; text-overflow: ellipsis; }`;
 
-/** The logo is declared once, as a background. The text columns have fixed widths, so its shape never changes the header's height. */
-function buildLogoCss({
-  pngBase64,
-  aspectRatio,
-}: NonNullable<ReportTheme['logo']>): string {
-  const { width, height } = fitAspectRatio(aspectRatio, HEADER_LOGO_BOX);
+/** The logo is declared once, as a background. Its column has a fixed width, so its shape never changes how the text wraps. */
+function buildLogoCss(logo: ReportLogo): string {
+  const { width, height } = fitAspectRatio(logo.aspectRatio, HEADER_LOGO_BOX);
+  // PDF viewers scale colour and transparency separately, which outlines the corners of a white background in grey.
+  const clipRadius = logo.hasLightBackground
+    ? Math.floor(LOGO_CLIP_RADIUS_FRACTION * Math.sqrt(width * height))
+    : 0;
   return `
-.brand { width: 372px; }
-.company { max-width: 174px; }
+.brand { width: ${HEADER_LOGO_BOX.width}px; min-height: ${HEADER_LOGO_BOX.height}px; }
+.brand.with-company { width: 356px; }
+.company { max-width: 174px; margin-left: 12px; }
 .logo {
-  flex: none; width: ${width.toFixed(2)}px; height: ${height.toFixed(
-    2,
-  )}px; margin-right: 12px;
-  background: url(data:image/png;base64,${pngBase64}) center / contain no-repeat;
+  flex: none; width: ${width}px; height: ${height}px; border-radius: ${clipRadius}px;
+  background: url(data:image/png;base64,${logo.pngBase64}) center / contain no-repeat;
 }`;
 }
 
