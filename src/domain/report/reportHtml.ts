@@ -114,11 +114,11 @@ function buildPage(
   );
   const senderHtml = `<bdi>${escapeHtml(content.companyName)}</bdi>`;
   const pageLabel = `Page ${pageIndex + 1} of ${pageCount}`;
-  return `<section class="page">
+  return `<section><div class="page">
 <header>${buildBrand(content)}${buildHeading(content)}</header>
 ${slots.join('\n')}
 <footer><div class="sender">${senderHtml}</div><div>${pageLabel}</div></footer>
-</section>`;
+</div></section>`;
 }
 
 /** Returns a self-contained document: it has no script and requests nothing. */

@@ -37,13 +37,18 @@ body {
   color: ${REPORT_COLORS.text};
   font: 400 12px/16px Poppins, -apple-system, system-ui, sans-serif;
   font-variant-ligatures: no-common-ligatures;
+  text-rendering: geometricPrecision;
   word-break: break-word;
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
-.page { display: flex; flex-direction: column; overflow: hidden; padding: 40px ${PAGE_MARGIN_PX}px 10px; }
-.page + .page { page-break-before: always; }
+/*
+ * WebKit first paginates on a shorter sheet, and a caption that breaks there keeps the added height
+ * at its photo's expense. Nothing breaks inside an inline box, so the page is one.
+ */
+.page { display: inline-flex; flex-direction: column; vertical-align: top; overflow: hidden; padding: 40px ${PAGE_MARGIN_PX}px 10px; }
+section + section { page-break-before: always; }
 
 header { display: flex; flex: none; align-items: center; padding-bottom: 14px; border-bottom: 3px solid var(--accent); }
 .brand { display: flex; flex: none; align-items: center; margin-right: 16px; }
@@ -79,7 +84,7 @@ h1.compact { font-size: 13px; line-height: 17px; }
 .value { white-space: pre-line; unicode-bidi: plaintext; }
 .compact .field { display: flex; align-items: baseline; margin-top: 4px; }
 .compact .label { flex: none; margin-right: 6px; }
-.compact .field:first-child .label { min-width: 70px; }
+.compact .field:first-child .label, .compact .row + .row .label { min-width: 84px; }
 
 footer {
   display: flex; flex: none; padding-top: 10px; border-top: 1px solid ${REPORT_COLORS.rule};
