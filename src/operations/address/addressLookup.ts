@@ -7,6 +7,8 @@ import { createSingleFlight } from '../jobs/singleFlight';
 import { waitForDelay } from '../time';
 
 const MIN_REQUEST_INTERVAL_MS = 1000;
+/** Real addresses reach about 300 characters. A much longer one would push its photo off a report's page. */
+const MAX_ADDRESS_LENGTH = 400;
 
 /** `failed` costs a photo one attempt; `unreachable` costs none. */
 export type AddressResult =
@@ -37,7 +39,7 @@ export function createAddressLookup(
     try {
       const { lat, lon } = parseCacheKey(cacheKey);
       const address = collapseWhitespace(await geocoder.reverse(lat, lon));
-      if (address === '') {
+      if (address === '' || address.length > MAX_ADDRESS_LENGTH) {
         return { status: 'failed' };
       }
       memoryCache.set(cacheKey, address);

@@ -17,6 +17,11 @@ it('puts the address on one line', async () => {
 it.each([
   ['a refusal', { behavior: 'refuse' }, 'failed'],
   ['an empty result', { getAddress: () => ' \0' }, 'failed'],
+  [
+    'a result of 401 characters',
+    { getAddress: () => 'a'.repeat(401) },
+    'failed',
+  ],
   ['an unreachable host', { behavior: 'unreachable' }, 'unreachable'],
 ])('classifies %s', async (_description, changes, status) => {
   const { addressLookup, services } = await launchInField();
