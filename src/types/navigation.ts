@@ -4,7 +4,8 @@ export type RootStackParamList = {
   Permissions: undefined;
   Camera: undefined;
   Settings: undefined;
-  LogoEditor: undefined;
+  /** `companyName` is the Settings form's text, which may not be saved yet. */
+  LogoEditor: { companyName: string };
   PhotoDetail: { photoId: string; isNewCapture?: boolean };
   PhotoViewer: { photoId: string };
   Gallery: undefined;

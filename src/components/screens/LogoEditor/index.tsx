@@ -34,6 +34,7 @@ const EXISTING_PHOTOS_TEXT =
 
 export default function LogoEditor({
   navigation,
+  route,
 }: ScreenProps<'LogoEditor'>): ReactElement {
   const context = useAppContext();
   const hasSavedLogo = useSettings().logoUri !== null;
@@ -122,7 +123,11 @@ export default function LogoEditor({
         <SectionHeading title="On photos" />
         <PhotoPreviews logo={preview} />
         <SectionHeading title="On reports" />
-        <ReportHeaderPreview logo={preview} accentColor={source?.accentColor} />
+        <ReportHeaderPreview
+          companyName={route.params.companyName}
+          logo={preview}
+          accentColor={source?.accentColor}
+        />
         <Typography variant="caption" color="onSurfaceVariant" isCentered>
           {EXISTING_PHOTOS_TEXT}
         </Typography>

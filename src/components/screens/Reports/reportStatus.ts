@@ -31,7 +31,7 @@ export function getReportProblem({
     return {
       tone: 'warning',
       label: 'Needs regenerating',
-      description: `A photo was changed or deleted.${pdfStatus}`,
+      description: `A note, address or photo has changed.${pdfStatus}`,
     };
   }
   return {

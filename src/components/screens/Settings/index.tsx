@@ -25,7 +25,7 @@ export default function Settings({
 }: ScreenProps<'Settings'>): ReactElement {
   const { settings } = useAppContext().stores;
   const saving = useJob('saveSettings');
-  const { control, formState, handleSubmit, setFocus } =
+  const { control, formState, getValues, handleSubmit, setFocus } =
     useForm<SettingsFormValues>({
       defaultValues: pickFormValues(settings.get()),
       resolver: joiResolver(settingsFormSchema),
@@ -73,7 +73,13 @@ export default function Settings({
             autoCorrect={false}
             returnKeyType="done"
           />
-          <LogoRow onPress={() => navigation.navigate('LogoEditor')} />
+          <LogoRow
+            onPress={() =>
+              navigation.navigate('LogoEditor', {
+                companyName: getValues('companyName').trim(),
+              })
+            }
+          />
         </Card>
         <SectionHeading title="Stamp" />
         <StampCard control={control} />

@@ -4,7 +4,7 @@ import { Card, Typography } from 'src/components/common';
 import { fitAspectRatio, scalePixelSize } from 'src/domain/geometry';
 import { NEUTRAL_ACCENT_COLOR } from 'src/domain/logo/logoRules';
 import { HEADER_LOGO_BOX, REPORT_COLORS } from 'src/domain/report/reportStyles';
-import { useCurrentTime, useSettings } from 'src/hooks';
+import { useCurrentTime } from 'src/hooks';
 import { SPACING } from 'src/theme';
 import type { LogoImage } from 'src/types';
 import { formatDate } from 'src/utils/format';
@@ -12,16 +12,17 @@ import { formatDate } from 'src/utils/format';
 const LOGO_BOX = scalePixelSize(HEADER_LOGO_BOX, 0.55);
 
 interface ReportHeaderPreviewProps {
+  companyName: string;
   logo: LogoImage | null;
   accentColor?: string;
 }
 
 /** A picture of a printed header, so its colours and text size ignore the theme and the system text size. */
 export default function ReportHeaderPreview({
+  companyName,
   logo,
   accentColor = NEUTRAL_ACCENT_COLOR,
 }: ReportHeaderPreviewProps): ReactElement {
-  const { companyName } = useSettings();
   const date = formatDate(useCurrentTime());
   return (
     <Card
