@@ -1,5 +1,8 @@
 import type { CanvasKit, Image, Surface } from 'canvaskit-wasm';
 
+/** A JPEG has no alpha to premultiply. */
+const JPEG_FIRST_BYTE = 0xff;
+
 /**
  * Native Skia premultiplies alpha in its surfaces and decoded images. CanvasKit does not, so when
  * it scales a logo, the black of transparent pixels bleeds into the edges and dims thin lettering.
@@ -18,17 +21,19 @@ export function createPremultipliedCanvasKit(canvasKit: CanvasKit): CanvasKit {
     });
   }
 
-  function decodeImage(bytes: Uint8Array | ArrayBuffer): Image | null {
-    const image = canvasKit.MakeImageFromEncoded(bytes);
-    if (image?.getImageInfo().alphaType !== AlphaType.Unpremul) {
-      return image;
-    }
-    const surface = makeSurface(image.width(), image.height());
-    surface.getCanvas().drawImage(image, 0, 0);
-    const premultipliedImage = surface.makeImageSnapshot();
-    surface.dispose();
-    image.delete();
-    return premultipliedImage;
+  /** The decoder for animations also reads a still image, and it premultiplies as it decodes. */
+  function decodePremultiplied(bytes: Uint8Array): Image | null {
+    const animation = canvasKit.MakeAnimatedImageFromEncoded(bytes);
+    const image = animation?.makeImageAtCurrentFrame() ?? null;
+    animation?.delete();
+    return image;
+  }
+
+  function decodeImage(bytes: Uint8Array): Image | null {
+    const image =
+      bytes[0] === JPEG_FIRST_BYTE ? null : decodePremultiplied(bytes);
+    // Only this decoder accepts a damaged file, as native Skia does.
+    return image ?? canvasKit.MakeImageFromEncoded(bytes);
   }
 
   return {
