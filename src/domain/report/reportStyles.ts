@@ -13,13 +13,9 @@ export const REPORT_COLORS = {
 /** 45 × 16 mm in CSS pixels. */
 export const HEADER_LOGO_BOX: Size = { width: 170, height: 60 };
 
-/** A fraction of the geometric mean of a padded logo's sides. A corner of this radius cuts only padding. */
-const LOGO_CLIP_RADIUS_FRACTION = 0.25;
-
 export interface ReportLogo {
   pngBase64: string;
   aspectRatio: number;
-  hasLightBackground: boolean;
 }
 
 export interface ReportTheme {
@@ -95,16 +91,12 @@ footer {
 /** The logo is declared once, as a background. Its column has a fixed width, so its shape never changes how the text wraps. */
 function buildLogoCss(logo: ReportLogo): string {
   const { width, height } = fitAspectRatio(logo.aspectRatio, HEADER_LOGO_BOX);
-  // PDF viewers scale colour and transparency separately, which outlines the corners of a white background in grey.
-  const clipRadius = logo.hasLightBackground
-    ? Math.floor(LOGO_CLIP_RADIUS_FRACTION * Math.sqrt(width * height))
-    : 0;
   return `
 .brand { width: ${HEADER_LOGO_BOX.width}px; min-height: ${HEADER_LOGO_BOX.height}px; }
 .brand.with-company { width: 356px; }
 .company { max-width: 174px; margin-left: 12px; }
 .logo {
-  flex: none; width: ${width}px; height: ${height}px; border-radius: ${clipRadius}px;
+  flex: none; width: ${width}px; height: ${height}px;
   background: url(data:image/png;base64,${logo.pngBase64}) center / contain no-repeat;
 }`;
 }

@@ -11,23 +11,15 @@ import { resolveExistingPath } from '../files/paths';
 /** Resolves with null when there is no logo or its file is missing, which must not prevent a report. */
 async function loadLogo(
   context: AppContext,
-  {
-    logoUri,
-    logoAspectRatio,
-    logoBackground,
-    logoAutoBackground,
-  }: LogoSettings,
+  { logoUri, logoAspectRatio }: LogoSettings,
 ): Promise<ReportLogo | null> {
   const logoPath = await resolveExistingPath(context, logoUri);
   if (logoPath === null || logoAspectRatio === null) {
     return null;
   }
-  const background =
-    logoBackground === 'auto' ? logoAutoBackground : logoBackground;
   return {
     pngBase64: await context.services.fileSystem.readBase64(logoPath),
     aspectRatio: logoAspectRatio,
-    hasLightBackground: background === 'light',
   };
 }
 

@@ -5,7 +5,6 @@ import { createPhotoRecord } from '../../support/pdfPhotos';
 const LOGO = {
   pngBase64: 'TE9HTw==',
   aspectRatio: 1,
-  hasLightBackground: false,
 };
 
 function buildHtml({
@@ -60,20 +59,6 @@ it('forbids scripts and requests to any host', () => {
     `"Content-Security-Policy" content="default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'"`,
   );
 });
-
-it.each([
-  [true, '15px'],
-  [false, '0px'],
-])(
-  'clips a logo with hasLightBackground=%s to a radius of %s',
-  (hasLightBackground, expectedRadius) => {
-    const html = buildHtml({ logo: { ...LOGO, hasLightBackground } });
-
-    expect(html.match(/\.logo {[^}]*border-radius: (\w+)/)[1]).toBe(
-      expectedRadius,
-    );
-  },
-);
 
 it('stays within 15 MB with the whole image budget and the longest escaped text', () => {
   const html = buildHtml({
