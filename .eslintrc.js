@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   theme: ['types'],
   types: [],
   adapters: ['networking', 'config', 'types'],
-  networking: ['types'],
+  networking: ['utils', 'types'],
   config: [],
 };
 

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { FileSystem } from 'src/types';
 import { beginWrite, readDiskFile, writeDiskFile, type FakeDisk } from './disk';
 
-export const DOCUMENT_DIRECTORY = '/documents';
+const DOCUMENT_DIRECTORY = '/documents';
 export const CACHE_DIRECTORY = '/cache';
 const TEMPORARY_DIRECTORY = '/tmp';
 const DIRECTORY_SIZE_BYTES = 4096;

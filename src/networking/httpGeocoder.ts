@@ -2,18 +2,13 @@ import axios from 'axios';
 import type { AxiosResponse } from 'axios';
 import { GeocoderUnreachableError } from 'src/types';
 import type { Coordinates, Geocoder } from 'src/types';
+import { formatDecimalDegrees } from 'src/utils/format';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const COORDINATE_DECIMAL_COUNT = 4;
 
 /** axios leaves a body that is not JSON as a string, which has no `display_name` either. */
 type ResponseBody = { display_name?: unknown } | null | undefined;
-
-function formatCoordinate(degrees: number): string {
-  // Parsing the rounded text turns "-0.0000" into "0.0000".
-  const roundedDegrees = Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
-  return roundedDegrees.toFixed(COORDINATE_DECIMAL_COUNT);
-}
 
 async function sendRequest(
   url: string,
@@ -25,7 +20,10 @@ async function sendRequest(
   const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
   try {
     return await axios.get<ResponseBody>(url, {
-      params: { lat: formatCoordinate(lat), lon: formatCoordinate(lon) },
+      params: {
+        lat: formatDecimalDegrees(lat, COORDINATE_DECIMAL_COUNT),
+        lon: formatDecimalDegrees(lon, COORDINATE_DECIMAL_COUNT),
+      },
       headers: {
         Accept: 'application/json',
         // Cached requests would be a movement history on disk.
