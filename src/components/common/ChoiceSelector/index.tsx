@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   MAX_CONTROL_FONT_SCALE,
-  PRESSED_OPACITY,
   RADII,
   SIZES,
   SPACING,
   useColors,
 } from 'src/theme';
+import DimmingPressable from '../DimmingPressable';
 import Icon, { type IconName } from '../Icon';
 import Typography from '../Typography';
 
@@ -43,16 +43,13 @@ export default function ChoiceSelector<Value>({
         const isSelected = choice.value === value;
         const contentColor = isSelected ? 'onAccent' : 'onSurface';
         return (
-          <Pressable
+          <DimmingPressable
             key={choice.label}
             role="radio"
             aria-label={choice.label}
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={({ pressed }) => [
-              styles.touchTarget,
-              pressed && styles.pressed,
-            ]}
+            style={styles.touchTarget}
           >
             <View
               style={[
@@ -74,7 +71,7 @@ export default function ChoiceSelector<Value>({
                 {choice.label}
               </Typography>
             </View>
-          </Pressable>
+          </DimmingPressable>
         );
       })}
     </View>
@@ -88,7 +85,6 @@ const styles = StyleSheet.create({
     marginVertical: -TOUCH_OVERHANG,
   },
   touchTarget: { flex: 1, paddingVertical: TOUCH_OVERHANG },
-  pressed: { opacity: PRESSED_OPACITY },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',

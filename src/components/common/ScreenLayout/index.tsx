@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTROL_FONT_SCALE, SIZES, SPACING, useColors } from 'src/theme';
 import RoundButton from '../RoundButton';
 import Typography from '../Typography';
+import { useGoBack } from '../useGoBack';
 
 interface ScreenLayoutProps extends PropsWithChildren {
   title: string;
@@ -24,7 +24,7 @@ export default function ScreenLayout({
 }: ScreenLayoutProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const borderColor = colors.outlineVariant;
 
   // Edge to edge, Android does not resize the window for the keyboard either. The negative offset
@@ -41,11 +41,7 @@ export default function ScreenLayout({
       <View style={[styles.header, { borderColor }]}>
         <View style={styles.leading}>
           {leadingAction ?? (
-            <RoundButton
-              icon="arrow-left"
-              label="Back"
-              onPress={navigation.goBack}
-            />
+            <RoundButton icon="arrow-left" label="Back" onPress={goBack} />
           )}
         </View>
         <Typography

@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import {
-  DURATIONS_MS,
-  PRESSED_OPACITY,
-  RADII,
-  SIZES,
-  SPACING,
-  useColors,
-} from 'src/theme';
+import { DURATIONS_MS, RADII, SIZES, SPACING, useColors } from 'src/theme';
+import DimmingPressable from '../DimmingPressable';
 import Typography from '../Typography';
 
 const THUMB_SIZE = 22;
@@ -43,13 +37,13 @@ export default function SwitchRow({
   }));
 
   return (
-    <Pressable
+    <DimmingPressable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={description}
       onPress={() => onChange(!isOn)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={styles.text}>
         <Typography variant="bodySmall" weight={500}>
@@ -75,7 +69,7 @@ export default function SwitchRow({
           ]}
         />
       </View>
-    </Pressable>
+    </DimmingPressable>
   );
 }
 
@@ -87,7 +81,6 @@ const styles = StyleSheet.create({
     minHeight: SIZES.control,
     paddingVertical: 6,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   text: { flex: 1 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,

@@ -11,6 +11,7 @@ import {
   SectionHeading,
   TextButton,
   Typography,
+  useGoBack,
   type Choice,
 } from 'src/components/common';
 import { MIN_SHARP_LOGO_LONG_EDGE_PX } from 'src/domain/logo/logoRules';
@@ -33,9 +34,9 @@ const EXISTING_PHOTOS_TEXT =
   'Photos already taken keep the logo they were taken with.';
 
 export default function LogoEditor({
-  navigation,
   route,
 }: ScreenProps<'LogoEditor'>): ReactElement {
+  const goBack = useGoBack();
   const context = useAppContext();
   const hasSavedLogo = useSettings().logoUri !== null;
   const draft = useLogoDraft();
@@ -54,7 +55,7 @@ export default function LogoEditor({
     saving.run(async () => {
       await change();
       discardGuard.allowRemoval();
-      navigation.popTo('Settings');
+      goBack();
     });
   }
 
@@ -74,7 +75,7 @@ export default function LogoEditor({
         onPress={
           draft.isChanged
             ? () => commitChange(() => saveLogo(context, source, background))
-            : navigation.goBack
+            : goBack
         }
       />
     );

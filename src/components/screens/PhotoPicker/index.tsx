@@ -1,6 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Button, MessageView, ScreenLayout } from 'src/components/common';
+import {
+  Button,
+  MessageView,
+  ScreenLayout,
+  useGoBack,
+} from 'src/components/common';
 import { usePhotos } from 'src/hooks';
 import type { ScreenProps } from 'src/types';
 import { formatCount } from 'src/utils/format';
@@ -13,6 +18,7 @@ export default function PhotoPicker({
   navigation,
   route,
 }: ScreenProps<'PhotoPicker'>): ReactElement {
+  const goBack = useGoBack();
   const { excludedPhotoIds } = route.params;
   const allPhotos = usePhotos();
   const photos = useMemo(() => {
@@ -47,11 +53,7 @@ export default function PhotoPicker({
       title="Nothing left to add"
       message="Every photo is already in this report."
     >
-      <Button
-        label="Back to report"
-        size="inline"
-        onPress={navigation.goBack}
-      />
+      <Button label="Back to report" size="inline" onPress={goBack} />
     </MessageView>
   );
 

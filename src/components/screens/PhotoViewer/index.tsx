@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RoundButton } from 'src/components/common';
+import { RoundButton, useGoBack } from 'src/components/common';
 import { useDisplayUri, usePhoto } from 'src/hooks';
 import { SPACING } from 'src/theme';
 import type { ScreenProps } from 'src/types';
 import ZoomableImage from './components/ZoomableImage';
 
 export default function PhotoViewer({
-  navigation,
   route,
 }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const photo = usePhoto(route.params.photoId);
   const uri = useDisplayUri(photo?.stampedUri);
@@ -25,7 +25,7 @@ export default function PhotoViewer({
           variant="tonal"
           icon="close"
           label="Close"
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       </View>
     </View>

@@ -9,6 +9,7 @@ import {
   ScreenLayout,
   ScrollBody,
   SectionHeading,
+  useGoBack,
 } from 'src/components/common';
 import { useAppContext, useDiscardGuard, useJob } from 'src/hooks';
 import type { ScreenProps } from 'src/types';
@@ -23,6 +24,7 @@ import { pickFormValues, type SettingsFormValues } from './settingsForm';
 export default function Settings({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
+  const goBack = useGoBack();
   const { settings } = useAppContext().stores;
   const saving = useJob('saveSettings');
   const { control, formState, getValues, handleSubmit, setFocus } =
@@ -37,7 +39,7 @@ export default function Settings({
     saving.run(() => {
       settings.update(values);
       discardGuard.allowRemoval();
-      navigation.goBack();
+      goBack();
     });
   }
 

@@ -1,13 +1,17 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { Icon, Thumbnail, Typography } from 'src/components/common';
+import {
+  DimmingPressable,
+  Icon,
+  Thumbnail,
+  Typography,
+} from 'src/components/common';
 import { useDisplayUri, usePhotos } from 'src/hooks';
 import {
   DARK_COLORS,
   DISABLED_OPACITY,
   MAX_CONTROL_FONT_SCALE,
-  PRESSED_OPACITY,
   RADII,
   SIZES,
   SPACING,
@@ -53,16 +57,12 @@ function Shortcut({
 }: ShortcutProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Pressable
+    <DimmingPressable
       role="button"
       aria-label={routeName}
       disabled={isDisabled}
       onPress={() => navigation.navigate(routeName)}
-      style={({ pressed }) => [
-        styles.shortcut,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={styles.shortcut}
     >
       <View style={styles.tile}>{children}</View>
       <Typography
@@ -71,7 +71,7 @@ function Shortcut({
       >
         {routeName}
       </Typography>
-    </Pressable>
+    </DimmingPressable>
   );
 }
 
@@ -149,6 +149,5 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.onSurface,
   },
   pressedShutterDisc: { transform: [{ scale: 0.88 }] },
-  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
+  DimmingPressable,
   Icon,
   Typography,
   useAnnouncement,
@@ -12,7 +13,6 @@ import { usePermissions, useSettings } from 'src/hooks';
 import {
   DARK_COLORS,
   MAX_CONTROL_FONT_SCALE,
-  PRESSED_OPACITY,
   RADII,
   SIZES,
   SPACING,
@@ -38,14 +38,10 @@ interface ViewfinderWarningsProps {
 function Warning({ tone, icon, message, action }: WarningProps): ReactElement {
   useAnnouncement(message);
   return (
-    <Pressable
+    <DimmingPressable
       role={action ? 'button' : 'alert'}
       onPress={action?.onPress}
-      style={({ pressed }) => [
-        styles.warning,
-        { backgroundColor: DARK_COLORS[tone] },
-        pressed && action && styles.pressed,
-      ]}
+      style={[styles.warning, { backgroundColor: DARK_COLORS[tone] }]}
     >
       <Icon name={icon} color="onAccent" />
       <View style={styles.text}>
@@ -68,7 +64,7 @@ function Warning({ tone, icon, message, action }: WarningProps): ReactElement {
           </Typography>
         )}
       </View>
-    </Pressable>
+    </DimmingPressable>
   );
 }
 
@@ -129,7 +125,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.small,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   text: { flex: 1 },
   link: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import {
   Card,
+  DimmingPressable,
   IconTile,
   LoadingView,
   TextButton,
@@ -9,13 +10,7 @@ import {
 } from 'src/components/common';
 import { MAX_LOGO_MEGABYTES } from 'src/domain/logo/logoRules';
 import type { LogoSource } from 'src/imaging/logo/logoSource';
-import {
-  ILLUSTRATIONS,
-  PRESSED_OPACITY,
-  RADII,
-  SPACING,
-  useColors,
-} from 'src/theme';
+import { ILLUSTRATIONS, RADII, SPACING, useColors } from 'src/theme';
 import { createPngDataUri } from '../useLogoDraft';
 
 const CANVAS_HEIGHT = 128;
@@ -54,15 +49,14 @@ export default function SourceCard({
   if (source === null) {
     return (
       <Card>
-        <Pressable
+        <DimmingPressable
           role="button"
           aria-label="Add your company logo"
           onPress={onChoose}
-          style={({ pressed }) => [
+          style={[
             styles.placeholder,
             styles.dashed,
             { borderColor: colors.outline },
-            pressed && styles.pressed,
           ]}
         >
           <IconTile icon="image-plus-outline" tone="primary" />
@@ -73,7 +67,7 @@ export default function SourceCard({
             Any PNG or JPEG under {MAX_LOGO_MEGABYTES} MB. It is trimmed and
             sized for you.
           </Typography>
-        </Pressable>
+        </DimmingPressable>
       </Card>
     );
   }
@@ -124,7 +118,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.small,
   },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
-  pressed: { opacity: PRESSED_OPACITY },
   canvas: {
     height: CANVAS_HEIGHT,
     overflow: 'hidden',

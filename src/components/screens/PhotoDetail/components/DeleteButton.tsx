@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useNavigation } from '@react-navigation/native';
-import { DeletePhotosDialog, RoundButton } from 'src/components/common';
+import {
+  DeletePhotosDialog,
+  RoundButton,
+  useGoBack,
+} from 'src/components/common';
 import { useAppContext, useJob } from 'src/hooks';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { findReportsWithPhotos } from 'src/operations/reports/markReportsOutdated';
@@ -13,7 +16,7 @@ export default function DeleteButton({
   photoId,
 }: DeleteButtonProps): ReactElement {
   const context = useAppContext();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const deleting = useJob('deletePhotos');
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
@@ -21,9 +24,7 @@ export default function DeleteButton({
     setIsPromptOpen(false);
     deleting.run(async () => {
       await deletePhotos(context, [photoId]);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBack();
     });
   }
 

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { useNavigation } from '@react-navigation/native';
-import { Button, ButtonRow, RoundButton } from 'src/components/common';
+import {
+  Button,
+  ButtonRow,
+  RoundButton,
+  useGoBack,
+} from 'src/components/common';
 import type { StampJobs } from '../useStampJobs';
 
 interface PhotoActionsProps {
@@ -12,7 +16,7 @@ export default function PhotoActions({
   jobs,
   isNewCapture,
 }: PhotoActionsProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <ButtonRow
       leading={
@@ -33,7 +37,7 @@ export default function PhotoActions({
         onPress={jobs.restamp}
       />
       {isNewCapture ? (
-        <Button label="Next photo" onPress={navigation.goBack} />
+        <Button label="Next photo" onPress={goBack} />
       ) : (
         <Button
           label="Share"

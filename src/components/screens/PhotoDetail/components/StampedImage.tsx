@@ -1,10 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { Image, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { Card, LoadingView, MessageView } from 'src/components/common';
+import {
+  Card,
+  DimmingPressable,
+  LoadingView,
+  MessageView,
+} from 'src/components/common';
 import { fitAspectRatio } from 'src/domain/geometry';
 import { useDisplayUri } from 'src/hooks';
-import { PRESSED_OPACITY, RADII, useColors } from 'src/theme';
+import { RADII, useColors } from 'src/theme';
 import type { Photo, Size } from 'src/types';
 
 interface StampedImageProps {
@@ -40,15 +45,14 @@ export default function StampedImage({
           />
         </Card>
       ) : (
-        <Pressable
+        <DimmingPressable
           role="button"
           aria-label="View photo full screen"
           onPress={openViewer}
-          style={({ pressed }) => [
+          style={[
             styles.frame,
             fitAspectRatio(photo.width / photo.height, maxSize),
             { backgroundColor: colors.surfaceVariant },
-            pressed && styles.pressed,
           ]}
         >
           <Image
@@ -59,7 +63,7 @@ export default function StampedImage({
             onError={() => setFailedUri(uri)}
             style={StyleSheet.absoluteFill}
           />
-        </Pressable>
+        </DimmingPressable>
       )}
       {isRestamping && <LoadingView message="Updating stamp…" />}
     </View>
@@ -68,5 +72,4 @@ export default function StampedImage({
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.small },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import Sortable from 'react-native-sortables';
 import {
   ActionSheet,
+  DimmingPressable,
   Icon,
   RoundButton,
   Thumbnail,
@@ -11,7 +12,7 @@ import {
   type SheetAction,
 } from 'src/components/common';
 import { useCurrentTime, useDisplayUri, usePhoto } from 'src/hooks';
-import { PRESSED_OPACITY, RADII, SIZES, SPACING, useColors } from 'src/theme';
+import { RADII, SIZES, SPACING, useColors } from 'src/theme';
 import type { Photo } from 'src/types';
 import {
   collapseWhitespace,
@@ -83,7 +84,7 @@ export default function PhotoRow({
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       {index > 0 && <Divider style={styles.divider} />}
-      <Pressable
+      <DimmingPressable
         role="button"
         aria-label={`Photo ${photoNumber}: ${note}`}
         accessibilityHint="Opens options to move it"
@@ -96,7 +97,7 @@ export default function PhotoRow({
             ?.onPress()
         }
         onPress={() => setIsMenuOpen(true)}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        style={styles.summary}
       >
         <Typography
           variant="footnote"
@@ -115,7 +116,7 @@ export default function PhotoRow({
             {photo ? describeCaptureTime(photo, now) : 'Photo unavailable'}
           </Typography>
         </View>
-      </Pressable>
+      </DimmingPressable>
       <RoundButton
         icon="close"
         color="onSurfaceVariant"
@@ -162,7 +163,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   number: { minWidth: 22, marginRight: 2 },
   thumbnail: { width: 48, height: 48 },
   text: { flex: 1, marginLeft: SPACING.md },

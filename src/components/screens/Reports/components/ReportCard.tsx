@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import {
   Card,
+  DimmingPressable,
   JobProgressBar,
   Thumbnail,
   Typography,
@@ -14,7 +15,7 @@ import {
   useReportGeneration,
 } from 'src/hooks';
 import { getReportTime } from 'src/operations/reports/shareReport';
-import { PRESSED_OPACITY, RADII, SPACING, useColors } from 'src/theme';
+import { RADII, SPACING, useColors } from 'src/theme';
 import type { Report } from 'src/types';
 import { formatCount, formatDate, joinParts } from 'src/utils/format';
 import { getReportProblem } from '../reportStatus';
@@ -34,12 +35,12 @@ export default function ReportCard({ report }: ReportCardProps): ReactElement {
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <Pressable
+      <DimmingPressable
         role="button"
         onPress={() =>
           navigation.navigate('ReportPreview', { reportId: report.id })
         }
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        style={styles.summary}
       >
         <Thumbnail
           uri={coverUri}
@@ -79,7 +80,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactElement {
             </View>
           )}
         </View>
-      </Pressable>
+      </DimmingPressable>
       <ReportMenu report={report} />
     </Card>
   );
@@ -95,7 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   cover: { width: 72, height: 72 },
   text: { flex: 1, gap: 1 },
   badge: {

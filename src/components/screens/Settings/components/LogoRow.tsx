@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Typography } from 'src/components/common';
+import { Image, StyleSheet, View } from 'react-native';
+import { DimmingPressable, Icon, Typography } from 'src/components/common';
 import { LOGO_BACKGROUND_COLORS } from 'src/domain/logo/logoRules';
 import { useSavedLogo, useSettings } from 'src/hooks';
-import { PRESSED_OPACITY, RADII, SPACING, useColors } from 'src/theme';
+import { RADII, SPACING, useColors } from 'src/theme';
 import type { LogoSettings } from 'src/types';
 
 interface LogoRowProps {
@@ -28,11 +28,11 @@ export default function LogoRow({ onPress }: LogoRowProps): ReactElement {
   const backgroundColor = logo ? getTileColor(settings) : colors.surfaceVariant;
 
   return (
-    <Pressable
+    <DimmingPressable
       role="button"
       aria-label="Company logo"
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View
         style={[
@@ -59,7 +59,7 @@ export default function LogoRow({ onPress }: LogoRowProps): ReactElement {
         </Typography>
       </View>
       <Icon name="chevron-right" size={24} color="onSurfaceVariant" />
-    </Pressable>
+    </DimmingPressable>
   );
 }
 
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginTop: SPACING.xs,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   tile: {
     width: 78,
     height: 56,
