@@ -23,6 +23,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/consoleGuard.ts'],
       transformIgnorePatterns: [
         'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|standard-navigation))',
       ],
