@@ -9,9 +9,8 @@ import {
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 /** The length, type and CRC fields of a chunk. */
 const PNG_CHUNK_OVERHEAD = 12;
-const PNG_DISPLAY_CHUNK_TYPES = ['iCCP', 'cICP', 'eXIf'];
-/** APP1 holds EXIF data and APP2 the colour profile. */
-const JPEG_DISPLAY_MARKERS = [0xe1, 0xe2];
+const JPEG_EXIF_MARKER = 0xe1;
+const JPEG_COLOR_PROFILE_MARKER = 0xe2;
 const JPEG_END_OF_IMAGE = '\xff\xd9';
 /** SOF0 to SOF15; 0xC4, 0xC8 and 0xCC are other segments. */
 const JPEG_FRAME_MARKERS = [
@@ -79,12 +78,24 @@ export function inspectImage(bytes: string): ImageInspection {
   return { status: 'unsupportedFormat' };
 }
 
-/** True when a PNG or JPEG has a colour profile or EXIF data, which can change how its pixels are shown. */
+function hasJpegSegment(bytes: string, marker: number): boolean {
+  return readJpegSegments(bytes).some(segment => segment.marker === marker);
+}
+
+function hasColorProfile(bytes: string): boolean {
+  return bytes.startsWith(PNG_SIGNATURE)
+    ? hasPngChunk(bytes, 'iCCP') || hasPngChunk(bytes, 'cICP')
+    : hasJpegSegment(bytes, JPEG_COLOR_PROFILE_MARKER);
+}
+
+/** True when a PNG or JPEG has EXIF data, which can rotate it. */
+export function hasExifData(bytes: string): boolean {
+  return bytes.startsWith(PNG_SIGNATURE)
+    ? hasPngChunk(bytes, 'eXIf')
+    : hasJpegSegment(bytes, JPEG_EXIF_MARKER);
+}
+
+/** True when a PNG or JPEG has metadata that can change how its pixels are shown. */
 export function hasDisplayMetadata(bytes: string): boolean {
-  if (bytes.startsWith(PNG_SIGNATURE)) {
-    return PNG_DISPLAY_CHUNK_TYPES.some(type => hasPngChunk(bytes, type));
-  }
-  return readJpegSegments(bytes).some(({ marker }) =>
-    JPEG_DISPLAY_MARKERS.includes(marker),
-  );
+  return hasColorProfile(bytes) || hasExifData(bytes);
 }

@@ -3,7 +3,11 @@ import {
   LOGO_SIZE_LIMIT_BYTES,
   MAX_LOGO_PIXEL_COUNT,
 } from 'src/domain/logo/logoRules';
-import { hasDisplayMetadata, inspectImage } from 'src/imaging/imageHeader';
+import {
+  hasDisplayMetadata,
+  hasExifData,
+  inspectImage,
+} from 'src/imaging/imageHeader';
 import { readImageSize } from 'src/imaging/skiaImages';
 import { LogoRefusedError } from 'src/types';
 import type { AppContext } from '../appContext';
@@ -39,13 +43,12 @@ export async function checkLogoFile(
       `width=${width}, height=${height}`,
     );
   }
-  const hasMetadata = hasDisplayMetadata(bytes);
   return {
     path,
     storedSize: inspection.size,
-    uprightSize: hasMetadata
+    uprightSize: hasExifData(bytes)
       ? await readImageSize(graphics, path)
       : inspection.size,
-    hasDisplayMetadata: hasMetadata,
+    hasDisplayMetadata: hasDisplayMetadata(bytes),
   };
 }
