@@ -39,15 +39,23 @@ export async function loadImage(
   return createImage(graphics.skia, await graphics.loadImageData(path));
 }
 
-/** Returns the upright size without decoding pixels. */
-export async function readImageSize(
+/** Passes the image at `path` to `consume`, then disposes it. */
+export async function runWithImage<T>(
   graphics: Graphics,
   path: string,
-): Promise<Size> {
+  consume: (image: SkImage) => T | Promise<T>,
+): Promise<T> {
   const image = await loadImage(graphics, path);
-  const size = getImageSize(image);
-  image.dispose();
-  return size;
+  try {
+    return await consume(image);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Returns the upright size without decoding pixels. */
+export function readImageSize(graphics: Graphics, path: string): Promise<Size> {
+  return runWithImage(graphics, path, getImageSize);
 }
 
 /** Creates a CPU surface, which has no texture size limit and also works in the background. */

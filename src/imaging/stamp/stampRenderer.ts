@@ -1,7 +1,6 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 import { limitLongEdge } from 'src/domain/geometry';
 import type { ExifFields } from 'src/domain/stamp/exifFields';
-import { getLogoRect } from 'src/domain/stamp/stampLayout';
 import type { Services, Size, StampLine } from 'src/types';
 import { buildExifPayload } from '../exif/buildExifPayload';
 import {
@@ -17,16 +16,16 @@ import {
 import {
   createRect,
   createSurface,
-  drawImageSmoothly,
   encodeSurface,
   getImageSize,
   loadImage,
 } from '../skiaImages';
 import { drawStampBand } from './drawStampBand';
+import { createScaledLogoCache, type ScaledLogo } from './scaledLogoCache';
 import { createStampFonts, type StampFonts } from './stampFonts';
 
 const MAX_LONG_EDGE_PX = 4096;
-const JPEG_QUALITY = 90;
+export const JPEG_QUALITY = 90;
 /** Cameras write the ICC profile after EXIF and XMP segments of at most 64 kB each. */
 const ICC_SEARCH_BYTES = 512 * 1024;
 
@@ -38,7 +37,7 @@ export interface StampRequest {
 }
 
 export interface StampRenderer {
-  /** Returns an upright JPEG as base64. */
+  /** Returns an upright JPEG as base64. Calls must not overlap. */
   renderStampedImage(request: StampRequest): Promise<string>;
 }
 
@@ -48,6 +47,7 @@ export function createStampRenderer({
   fileSystem,
 }: Services): StampRenderer {
   const { skia } = graphics;
+  const logoCache = createScaledLogoCache(graphics);
   let cachedFonts: StampFonts | null = null;
   let cachedSurface: SkSurface | null = null;
 
@@ -68,7 +68,7 @@ export function createStampRenderer({
     surface: SkSurface,
     size: Size,
     original: SkImage,
-    logo: SkImage | null,
+    logo: ScaledLogo | null,
   ): void {
     const canvas = surface.getCanvas();
     // Without this, the previous photo would show through an original that decodes only partly.
@@ -81,11 +81,7 @@ export function createStampRenderer({
       MIPMAP_MODE_NONE,
     );
     if (logo) {
-      drawImageSmoothly(
-        canvas,
-        logo,
-        getLogoRect(size, logo.width() / logo.height()),
-      );
+      canvas.drawImage(logo.image, logo.x, logo.y);
     }
   }
 
@@ -101,12 +97,14 @@ export function createStampRenderer({
     async renderStampedImage({ originalPath, logoPath, lines, exifFields }) {
       cachedFonts ??= createStampFonts(skia, await fonts.loadStampFonts());
       const original = await loadImage(graphics, originalPath);
-      let logo: SkImage | null = null;
       try {
-        logo = logoPath === null ? null : await loadImage(graphics, logoPath);
+        const size = limitLongEdge(getImageSize(original), MAX_LONG_EDGE_PX);
+        const logo =
+          logoPath === null
+            ? null
+            : await logoCache.getScaledLogo(logoPath, size);
         const originalIccSegments = await readIccSegments(originalPath);
 
-        const size = limitLongEdge(getImageSize(original), MAX_LONG_EDGE_PX);
         const surface = getSurface(size);
         drawImages(surface, size, original, logo);
         drawStampBand(skia, surface.getCanvas(), cachedFonts, lines, size);
@@ -128,7 +126,6 @@ export function createStampRenderer({
         );
       } finally {
         original.dispose();
-        logo?.dispose();
       }
     },
   };

@@ -8,7 +8,7 @@ import {
   remeasureAndCropLogo,
   type LogoContent,
 } from 'src/imaging/logo/trimLogo';
-import { getImageSize, loadImage } from 'src/imaging/skiaImages';
+import { getImageSize, runWithImage } from 'src/imaging/skiaImages';
 import type { Size } from 'src/types';
 import type { AppContext } from '../appContext';
 import { runWithResizedImage } from '../files/resizedImage';
@@ -23,19 +23,6 @@ export interface ImportedLogo {
   isTrimmed: boolean;
 }
 
-async function runWithImage<T>(
-  context: AppContext,
-  path: string,
-  consume: (image: SkImage) => T | Promise<T>,
-): Promise<T> {
-  const image = await loadImage(context.services.graphics, path);
-  try {
-    return await consume(image);
-  } finally {
-    image.dispose();
-  }
-}
-
 function runWithScaledCopy<T>(
   context: AppContext,
   file: LogoFile,
@@ -46,7 +33,7 @@ function runWithScaledCopy<T>(
     context,
     file.path,
     { maxSize: getCopyMaxSize(file, scale), format: 'png', quality: 100 },
-    copy => runWithImage(context, copy.path, consume),
+    copy => runWithImage(context.services.graphics, copy.path, consume),
   );
 }
 
@@ -65,7 +52,7 @@ function cropLogoFromFile(
   // The resizer cannot crop, so it would encode the wide margins too, which takes seconds.
   // It is still needed for metadata: on a phone, Skia does not apply a colour profile.
   if (!file.hasDisplayMetadata) {
-    return runWithImage(context, file.path, cropImage);
+    return runWithImage(context.services.graphics, file.path, cropImage);
   }
   const scale =
     MIN_CONTENT_LONG_EDGE_PX / getContentLongEdgePx(content, file.uprightSize);

@@ -86,6 +86,19 @@ it('leaves nothing of one photo in the next', async () => {
   expect(await countChangedPixels(before, after)).toBe(0);
 });
 
+it('draws the new logo after the logo changes', async () => {
+  await renderStamp({ logo });
+  const redLogo = await createSolidJpeg({
+    width: 512,
+    height: 256,
+    color: '#FF0000',
+  });
+
+  const image = await decodeImage(await renderStamp({ logo: redLogo }));
+
+  expect(getColorName(image, 540, 40)).toBe('red');
+});
+
 it('rejects an original that is not an image', async () => {
   await expect(renderStamp({ original: new Uint8Array(100) })).rejects.toThrow(
     'not a supported image',
