@@ -6,8 +6,9 @@ const REACT_NATIVE_TESTS = [
 module.exports = {
   // A cold Babel cache, CanvasKit and Chromium each take seconds on a busy machine.
   testTimeout: 180_000,
-  // WebAssembly memory is only returned when its worker process exits.
-  workerIdleMemoryLimit: '1500MB',
+  // WebAssembly memory is only returned when its worker process exits. A larger worker can also
+  // take longer to exit than Jest waits, which Jest reports as a leak.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       displayName: 'node',
