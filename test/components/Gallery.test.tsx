@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import {
   applyChange,
+  doubleTapControl,
   queryHeading,
   renderApp,
   tapControls,
@@ -59,6 +60,15 @@ it('shows an edited note on return from the photo', async () => {
   await tapControls('Back');
 
   expect(getGridCellLabels()).toContain('Photo at 14:05 · Gutter');
+});
+
+it('stays open after a double tap on a photo’s Back button', async () => {
+  await openGallery();
+  await tapControls(/Drain/);
+
+  await doubleTapControl('Back');
+
+  expect(queryHeading('Gallery')).toBeOnTheScreen();
 });
 
 describe('search', () => {
