@@ -82,7 +82,7 @@ export default function ReportBuilder({
               }),
           }}
         />
-        <PhotoList control={form.control} scrollRef={scrollRef} />
+        <PhotoList form={form} scrollRef={scrollRef} />
       </ScrollBody>
       {generation.job && (
         <ProgressDialog

@@ -1,45 +1,59 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Card, IconTile, Typography } from 'src/components/common';
 import { DURATIONS_MS, SPACING } from 'src/theme';
+import { MAX_REPORT_PHOTO_COUNT } from 'src/utils/schema/limits';
 import type { ReportFormValues } from '../useReportForm';
 import PhotoRow from './PhotoRow';
 
+/** About one screen of rows. The list is not virtualized, so the others mount after the screen has appeared. */
+const INITIAL_ROW_COUNT = 8;
+
 interface PhotoListProps {
-  control: Control<ReportFormValues>;
+  form: UseFormReturn<ReportFormValues>;
   scrollRef: AnimatedRef<Animated.ScrollView>;
 }
 
-function PhotoList({ control, scrollRef }: PhotoListProps): ReactElement {
+function PhotoList({
+  form: { control, getValues },
+  scrollRef,
+}: PhotoListProps): ReactElement {
   const { value: photoIds, onChange } = useController({
     control,
     name: 'photoIds',
   }).field;
+  const rowCount = useDeferredValue(MAX_REPORT_PHOTO_COUNT, INITIAL_ROW_COUNT);
+  const lastIndex = photoIds.length - 1;
+
+  const movePhoto = useCallback(
+    (photoId: string, newIndex: number) => {
+      const reorderedIds = getValues('photoIds').filter(id => id !== photoId);
+      reorderedIds.splice(newIndex, 0, photoId);
+      onChange(reorderedIds);
+    },
+    [getValues, onChange],
+  );
+  const removePhoto = useCallback(
+    (photoId: string) =>
+      onChange(getValues('photoIds').filter(id => id !== photoId)),
+    [getValues, onChange],
+  );
 
   const renderRow = useCallback(
-    ({ item: photoId, index }: { item: string; index: number }) => {
-      const otherIds = photoIds.filter(id => id !== photoId);
-      return (
-        <PhotoRow
-          photoId={photoId}
-          index={index}
-          lastIndex={photoIds.length - 1}
-          onMove={newIndex =>
-            onChange([
-              ...otherIds.slice(0, newIndex),
-              photoId,
-              ...otherIds.slice(newIndex),
-            ])
-          }
-          onRemove={() => onChange(otherIds)}
-        />
-      );
-    },
-    [photoIds, onChange],
+    ({ item, index }: { item: string; index: number }) => (
+      <PhotoRow
+        photoId={item}
+        index={index}
+        lastIndex={lastIndex}
+        onMove={movePhoto}
+        onRemove={removePhoto}
+      />
+    ),
+    [lastIndex, movePhoto, removePhoto],
   );
 
   if (photoIds.length === 0) {
@@ -61,7 +75,8 @@ function PhotoList({ control, scrollRef }: PhotoListProps): ReactElement {
   return (
     <Card isPadded={false} style={styles.listCard}>
       <Sortable.Grid
-        data={photoIds}
+        data={photoIds.slice(0, rowCount)}
+        sortEnabled={rowCount >= photoIds.length}
         renderItem={renderRow}
         onDragEnd={({ data }) => onChange(data)}
         scrollableRef={scrollRef}

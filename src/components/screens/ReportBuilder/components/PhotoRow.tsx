@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import Sortable from 'react-native-sortables';
@@ -27,8 +27,8 @@ interface PhotoRowProps {
   photoId: string;
   index: number;
   lastIndex: number;
-  onMove: (newIndex: number) => void;
-  onRemove: () => void;
+  onMove: (photoId: string, newIndex: number) => void;
+  onRemove: (photoId: string) => void;
 }
 
 function describeCaptureTime(photo: Photo, now: ZonedTime): string {
@@ -39,7 +39,7 @@ function describeCaptureTime(photo: Photo, now: ZonedTime): string {
   )} ${formatTimeOfDay(time, photo.stampOptions.clock)}`;
 }
 
-export default function PhotoRow({
+function PhotoRow({
   photoId,
   index,
   lastIndex,
@@ -59,25 +59,25 @@ export default function PhotoRow({
       label: 'Move to top',
       icon: 'arrow-collapse-up',
       isDisabled: index === 0,
-      onPress: () => onMove(0),
+      onPress: () => onMove(photoId, 0),
     },
     {
       label: 'Move up',
       icon: 'arrow-up',
       isDisabled: index === 0,
-      onPress: () => onMove(index - 1),
+      onPress: () => onMove(photoId, index - 1),
     },
     {
       label: 'Move down',
       icon: 'arrow-down',
       isDisabled: index === lastIndex,
-      onPress: () => onMove(index + 1),
+      onPress: () => onMove(photoId, index + 1),
     },
     {
       label: 'Move to bottom',
       icon: 'arrow-collapse-down',
       isDisabled: index === lastIndex,
-      onPress: () => onMove(lastIndex),
+      onPress: () => onMove(photoId, lastIndex),
     },
   ];
 
@@ -121,7 +121,7 @@ export default function PhotoRow({
         icon="close"
         color="onSurfaceVariant"
         label={`Remove photo ${photoNumber}`}
-        onPress={onRemove}
+        onPress={() => onRemove(photoId)}
       />
       <Sortable.Handle>
         <View testID="drag-handle" style={styles.handle}>
@@ -142,6 +142,8 @@ export default function PhotoRow({
     </View>
   );
 }
+
+export default memo(PhotoRow);
 
 const styles = StyleSheet.create({
   row: {
