@@ -49,3 +49,9 @@ textarea {
 input::placeholder {
   text-overflow: ellipsis;
 }
+
+/* A phone keeps the layout of a covered screen. Without it, a list measures each row as empty and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
