@@ -89,6 +89,20 @@ it('keeps the report as it was when a regeneration is cancelled', async () => {
   expect(context.stores.reports.getAll()).toEqual(previousReports);
 });
 
+it('asks before photos added to an emptied report are lost', async () => {
+  await deletePhotos(
+    context,
+    photos.map(photo => photo.id),
+  );
+  await addPhotos(context, ['Drain']);
+  await openReports();
+  await tapControls('Options for Site A', 'Edit');
+
+  await tapControls('Add photos', /Drain/, 'Add 1 photo', 'Back');
+
+  expect(queryHeading('Discard changes?')).toBeOnTheScreen();
+});
+
 describe('Edit', () => {
   beforeEach(async () => {
     await openReports();

@@ -93,7 +93,7 @@ export default function ReportBuilder({
       )}
       {discardGuard.prompt && (
         <DiscardDialog
-          message="A report is saved only when you generate it."
+          message="Your changes to this report aren’t saved."
           {...discardGuard.prompt}
         />
       )}

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import type { AnimatedRef } from 'react-native-reanimated';
