@@ -3,11 +3,17 @@ import { findChromiumPath } from './dev/node/chromium';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 const BASE_URL = `http://127.0.0.1:${PORT}`;
-const TIME_ZONE = 'America/New_York';
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel error';
 
-// The sample data is created in Node, and its days must be the browser's.
-process.env.TZ = TIME_ZONE;
+/** Returns a time zone in which it is about noon, so that no run crosses midnight. */
+function getNoonTimeZone(): string {
+  const hoursWestOfUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWestOfUtc < 0 ? '' : '+'}${hoursWestOfUtc}`;
+}
+
+// The sample data is created in Node, and its days must be the browser's. Workers inherit the value.
+process.env.PREVIEW_TIME_ZONE ??= getNoonTimeZone();
+process.env.TZ = process.env.PREVIEW_TIME_ZONE;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -24,7 +30,7 @@ export default defineConfig({
     actionTimeout: 45_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    timezoneId: TIME_ZONE,
+    timezoneId: process.env.PREVIEW_TIME_ZONE,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
