@@ -58,6 +58,7 @@ addScenario(
     await captureState('profile', 'Inspector name');
     await tapControl('Note');
     await tapControl('Altitude');
+    await findText('Date and time').scrollIntoViewIfNeeded();
     await captureState('switches');
     await findText('Waystamp').scrollIntoViewIfNeeded();
     await captureState('formats-and-data');

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { addPhotoCopies } from '../../test/e2e/support/user';
 import {
   suspendImageReads,
@@ -111,15 +112,12 @@ addScenario(
   async ({ page, tapControl, captureState }) => {
     await tapControl('Reports');
     await captureState('list', 'Rooftop installation check');
-    await page.route(
-      '**/pdf.worker*',
-      async route => {
-        await captureState('loading', 'Opening PDF');
-        await route.continue();
-      },
-      { times: 1 },
-    );
+    const heldRoutes: Route[] = [];
+    await page.route('**/pdf.worker*', route => heldRoutes.push(route));
     await tapControl(/^Rooftop installation check/);
+    await captureState('loading', 'Opening PDF');
+    await page.route('**/pdf.worker*', route => route.continue());
+    await Promise.all(heldRoutes.map(route => route.continue()));
     await page.getByTestId('pdf-page-1').waitFor();
     await captureState('preview');
     await tapControl('Save');

@@ -6,6 +6,7 @@ import {
   queryHeading,
   renderApp,
   tapControls,
+  typeText,
 } from '../support/renderApp';
 import {
   addPhoto,
@@ -38,6 +39,16 @@ describe('after a long press', () => {
     expect(
       screen.getByRole('checkbox', { checked: true }),
     ).toHaveAccessibleName('Photo at 14:03 · Roof');
+  });
+
+  it('warns before deleting a selected photo that the search hides', async () => {
+    await typeText('Search notes and addresses', 'Drain');
+
+    await tapControls(/^Photo at.*Drain/, 'Delete selected photos');
+
+    expect(
+      screen.getByText('This includes 1 photo hidden by your search.'),
+    ).toBeOnTheScreen();
   });
 
   it.each([

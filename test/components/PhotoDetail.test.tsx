@@ -141,10 +141,10 @@ describe('Delete', () => {
   });
 
   it.each([
-    [['A'], 'Used in “A”, which will need regenerating.'],
+    [['A'], 'Used in “A”. Existing PDFs are kept, but will be out of date.'],
     [
       ['A', 'B', 'C', 'D'],
-      'Used in “A”, “B”, “C” and 1 other report, which will need regenerating.',
+      'Used in “A”, “B”, “C” and 1 other report. Existing PDFs are kept, but will be out of date.',
     ],
   ])(
     'names the reports %j that use the photo',

@@ -123,6 +123,12 @@ describe('after a failure', () => {
     ).toBeOnTheScreen();
   });
 
+  it('removes the failed report on Discard', async () => {
+    await tapControls('Back', 'Discard');
+
+    expect(getReports()).toEqual([]);
+  });
+
   it('replaces the failed report on Retry', async () => {
     await tapControls('Retry');
 

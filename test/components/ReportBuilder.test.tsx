@@ -8,7 +8,11 @@ import {
   tapControls,
   typeText,
 } from '../support/renderApp';
-import { addPhotos, createScreenContext } from '../support/screenContext';
+import {
+  addPhoto,
+  addPhotos,
+  createScreenContext,
+} from '../support/screenContext';
 import { getReportRowLabels } from '../support/screenQueries';
 
 async function openBuilder(settings = {}) {
@@ -158,12 +162,12 @@ it.each([
   expect(stores.reports.getAll()).toEqual([]);
 });
 
-it('leaves an untouched form without a question', async () => {
+it('asks before the selected photos are lost', async () => {
   await openBuilder();
 
   await tapControls('Back');
 
-  expect(queryHeading('Gallery')).toBeOnTheScreen();
+  expect(queryHeading('Discard changes?')).toBeOnTheScreen();
 });
 
 it('asks before a typed title is lost', async () => {
@@ -173,4 +177,21 @@ it('asks before a typed title is lost', async () => {
   await tapControls('Back');
 
   expect(queryHeading('Discard changes?')).toBeOnTheScreen();
+});
+
+it('warns that a photo has no address yet', async () => {
+  const context = await createScreenContext();
+  await addPhoto(context, {
+    note: 'Roof',
+    address: null,
+    addressState: 'pending',
+  });
+  context.services.connectivity.setConnected(false);
+  await renderApp(context);
+
+  await tapControls('Gallery', 'Select', /Roof/, 'Create report');
+
+  expect(
+    screen.getByText(/^1 photo will show “Address pending”/),
+  ).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ describe('getGpsStatus', () => {
     [{ fix: null }, 'Searching', 'onSurfaceVariant'],
     [{ nowMs: 30_000 }, 'Fixed ±4 m', 'primary'],
     [{ nowMs: 30_001 }, 'Stale', 'warning'],
+    [{ fix: createFix({ isMocked: true }) }, 'Simulated', 'warning'],
   ])('describes %j as "%s"', (changes, label, color) => {
     expect(getGpsStatus(createSnapshot(changes))).toEqual({ label, color });
   });

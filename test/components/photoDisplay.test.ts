@@ -26,7 +26,7 @@ describe('buildMetadataRows', () => {
 
     expect(rows.map(row => [row.label, row.value])).toEqual([
       ['Date and time', '2027-01-08 14:03:22 -05:00'],
-      ['Coordinates', '40.712800, -74.006000 · ±4 m'],
+      ['Coordinates', '40.712800, -74.006000 · ±4\u00A0m'],
       ['Address', '12 Example Street'],
       ['Altitude', '31 m'],
       ['Inspector', 'Inspector 7'],
@@ -54,7 +54,7 @@ describe('buildMetadataRows', () => {
     ['Coordinates', '40.712800, -74.006000', { accuracyM: null }, {}],
     [
       'Coordinates',
-      '40°42\'46.1"N 74°00\'21.6"W · ±4 m',
+      '40°42\'46.1"N 74°00\'21.6"W · ±4\u00A0m',
       {},
       { coordFormat: 'dms' },
     ],
@@ -75,7 +75,7 @@ describe('buildMetadataRows', () => {
     ],
     [
       'Address',
-      'Address pending. It is looked up when you’re online.',
+      'Address pending. Waystamp will try again.',
       { address: null, addressState: 'pending' },
     ],
     ['Address', 'Not found', { address: null, addressState: 'failed' }],

@@ -46,7 +46,7 @@ textarea {
   field-sizing: content;
 }
 
-input::placeholder {
+input:placeholder-shown {
   text-overflow: ellipsis;
 }
 

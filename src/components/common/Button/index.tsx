@@ -84,7 +84,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  stretch: { minHeight: SIZES.control, paddingHorizontal: SPACING.xs },
+  stretch: {
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
   inline: { minHeight: SIZES.control, paddingHorizontal: SPACING.xl },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: 20 },
   label: { flexShrink: 1 },

@@ -67,6 +67,7 @@ export default function ChoiceSelector<Value>({
                 weight={isSelected ? 600 : 500}
                 color={contentColor}
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                style={styles.label}
               >
                 {choice.label}
               </Typography>
@@ -85,7 +86,10 @@ const styles = StyleSheet.create({
     marginVertical: -TOUCH_OVERHANG,
   },
   touchTarget: { flex: 1, paddingVertical: TOUCH_OVERHANG },
+  label: { flexShrink: 1 },
   choice: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,6 +9,8 @@ const MAX_NAMED_REPORT_COUNT = 3;
 
 interface DeletePhotosDialogProps {
   photoCount: number;
+  /** How many of the photos a search hides. */
+  hiddenCount?: number;
   affectedReports: Report[];
   onCancel: () => void;
   onConfirm: () => void;
@@ -21,11 +23,14 @@ function describeAffectedReports(reports: Report[]): string {
   const otherCount = reports.length - titles.length;
   const others =
     otherCount > 0 ? ` and ${formatCount(otherCount, 'other report')}` : '';
-  return `Used in ${titles.join(', ')}${others}, which will need regenerating.`;
+  return `Used in ${titles.join(
+    ', ',
+  )}${others}. Existing PDFs are kept, but will be out of date.`;
 }
 
 export default function DeletePhotosDialog({
   photoCount,
+  hiddenCount = 0,
   affectedReports,
   onCancel,
   onConfirm,
@@ -37,13 +42,25 @@ export default function DeletePhotosDialog({
       }
       message="This phone holds the only copy. Deleting can’t be undone."
       content={
-        affectedReports.length > 0 && (
-          <Banner
-            tone="warning"
-            icon="file-document-alert-outline"
-            message={describeAffectedReports(affectedReports)}
-          />
-        )
+        <>
+          {hiddenCount > 0 && (
+            <Banner
+              tone="error"
+              icon="eye-off-outline"
+              message={`This includes ${formatCount(
+                hiddenCount,
+                'photo',
+              )} hidden by your search.`}
+            />
+          )}
+          {affectedReports.length > 0 && (
+            <Banner
+              tone="warning"
+              icon="file-document-alert-outline"
+              message={describeAffectedReports(affectedReports)}
+            />
+          )}
+        </>
       }
       onDismiss={onCancel}
     >

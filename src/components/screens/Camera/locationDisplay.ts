@@ -40,6 +40,9 @@ export function getGpsStatus({
   if (isFixStale(getFixAgeS(fix, nowMs))) {
     return { label: 'Stale', color: 'warning' };
   }
+  if (fix.isMocked) {
+    return { label: 'Simulated', color: 'warning' };
+  }
   if (fix.accuracyM === null) {
     return { label: 'Fixed', color: 'primary' };
   }

@@ -9,6 +9,7 @@ import {
   ScreenLayout,
   TextButton,
 } from 'src/components/common';
+import { createPhotoSearch } from 'src/domain/gallery/photoSearch';
 import { useAppContext, useJob, usePhotos, usePhotoSharing } from 'src/hooks';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { findReportsWithPhotos } from 'src/operations/reports/markReportsOutdated';
@@ -30,7 +31,7 @@ export default function Gallery({
   const [isDeletePromptOpen, setIsDeletePromptOpen] = useState(false);
 
   const [selection] = useState(() => createSelectionStore(false));
-  const { isActive: isSelecting, photoIds } = useStore(selection);
+  const { isActive: isSelecting, photoIds, query } = useStore(selection);
   const selectedIds = Array.from(photoIds);
   const isActionDisabled = selectedIds.length === 0 || deleting.isRunning;
 
@@ -45,6 +46,12 @@ export default function Gallery({
   function createReport(): void {
     endSelection(selection);
     navigation.navigate('ReportBuilder', { photoIds: selectedIds });
+  }
+
+  function countHiddenPhotos(): number {
+    const selectedPhotos = context.stores.photos.getMany(selectedIds);
+    const searchPhotos = createPhotoSearch();
+    return selectedPhotos.length - searchPhotos(selectedPhotos, query).length;
   }
 
   function deleteSelection(): void {
@@ -117,6 +124,7 @@ export default function Gallery({
       {isDeletePromptOpen && (
         <DeletePhotosDialog
           photoCount={selectedIds.length}
+          hiddenCount={countHiddenPhotos()}
           affectedReports={findReportsWithPhotos(context, selectedIds)}
           onCancel={() => setIsDeletePromptOpen(false)}
           onConfirm={deleteSelection}

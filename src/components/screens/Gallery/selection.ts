@@ -3,13 +3,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface SelectionState {
   isActive: boolean;
   photoIds: ReadonlySet<string>;
+  /** The search text. Photos stay selected while it hides them. */
+  query: string;
 }
 
 /** A store rather than React state, so that selecting a photo renders only that photo's cell. */
 export type SelectionStore = StoreApi<SelectionState>;
 
 export function createSelectionStore(isActive: boolean): SelectionStore {
-  return createStore<SelectionState>(() => ({ isActive, photoIds: new Set() }));
+  return createStore<SelectionState>(() => ({
+    isActive,
+    photoIds: new Set(),
+    query: '',
+  }));
 }
 
 export function hasAllPhotos(

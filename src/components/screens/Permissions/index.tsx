@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Icon, TextButton, Typography } from 'src/components/common';
 import { describeNetworkUse } from 'src/domain/privacyText';
@@ -50,17 +51,18 @@ export default function Permissions({
             {describeNetworkUse(services.geocoder !== null)}
           </Typography>
         </View>
-        <View style={styles.footer}>
-          <Button
-            label="Add name and logo"
-            onPress={() => finishOnboarding(['Camera', 'Settings'])}
-          />
-          <TextButton
-            label="Go to camera"
-            onPress={() => finishOnboarding(['Camera'])}
-          />
-        </View>
       </ScrollView>
+      <Divider />
+      <View style={styles.footer}>
+        <Button
+          label="Add name and logo"
+          onPress={() => finishOnboarding(['Camera', 'Settings'])}
+        />
+        <TextButton
+          label="Go to camera"
+          onPress={() => finishOnboarding(['Camera'])}
+        />
+      </View>
     </SafeAreaView>
   );
 }
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   mark: { width: 36, height: 36 },
   privacy: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.xs },
   privacyText: { flex: 1 },
-  footer: { gap: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.sm },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -11,6 +11,8 @@ import {
   joinParts,
 } from 'src/utils/format';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface MetadataRow {
   icon: IconName;
   label: string;
@@ -23,14 +25,15 @@ function describeCoordinates(photo: Photo): string {
   return joinParts([
     coordinates &&
       formatCoordinates(coordinates, photo.stampOptions.coordFormat),
-    photo.accuracyM !== null && formatAccuracy(photo.accuracyM),
+    photo.accuracyM !== null &&
+      formatAccuracy(photo.accuracyM).replace(' ', NO_BREAK_SPACE),
   ]);
 }
 
 function describeAddress({ address, addressState }: Photo): string {
   const descriptions = {
     none: '',
-    pending: 'Address pending. It is looked up when you’re online.',
+    pending: 'Address pending. Waystamp will try again.',
     resolved: address ?? '',
     failed: 'Not found',
   };

@@ -11,10 +11,17 @@ import {
   SectionHeading,
 } from 'src/components/common';
 import { getPageCount } from 'src/domain/report/reportRules';
-import { useAppContext, useDiscardGuard, useReportGeneration } from 'src/hooks';
+import {
+  useAppContext,
+  useDiscardGuard,
+  useJob,
+  useReportGeneration,
+} from 'src/hooks';
+import { deleteReport } from 'src/operations/reports/deleteReport';
 import type { ScreenProps } from 'src/types';
 import { formatCount, joinParts } from 'src/utils/format';
 import { MAX_REPORT_PHOTO_COUNT } from 'src/utils/schema/limits';
+import PendingAddressBanner from './components/PendingAddressBanner';
 import PhotoList from './components/PhotoList';
 import ReportFields from './components/ReportFields';
 import { useReportForm, type ReportFormValues } from './useReportForm';
@@ -23,7 +30,8 @@ export default function ReportBuilder({
   navigation,
   route,
 }: ScreenProps<'ReportBuilder'>): ReactElement {
-  const { services, stores } = useAppContext();
+  const context = useAppContext();
+  const { services, stores } = context;
   // One id for the life of the screen, so that a retry replaces its own failed report.
   const [reportId] = useState(
     () => route.params.reportId ?? services.createId(),
@@ -36,7 +44,11 @@ export default function ReportBuilder({
 
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const generation = useReportGeneration(reportId, setErrorMessage);
-  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const isNewReport = route.params.reportId === undefined;
+  const discardGuard = useDiscardGuard(
+    form.formState.isDirty || (isNewReport && photoIds.length > 1),
+  );
+  const discarding = useJob('deleteReport');
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   function generateReport(values: ReportFormValues): void {
@@ -48,6 +60,14 @@ export default function ReportBuilder({
         navigation.popTo('ReportPreview', { reportId });
       },
     );
+  }
+
+  function discardChanges(): void {
+    if (isNewReport) {
+      // A failed attempt has stored the report.
+      discarding.run(() => deleteReport(context, reportId));
+    }
+    discardGuard.prompt?.onDiscard();
   }
 
   const footer = (
@@ -63,11 +83,12 @@ export default function ReportBuilder({
 
   return (
     <ScreenLayout
-      title={route.params.reportId ? 'Edit report' : 'New report'}
+      title={isNewReport ? 'New report' : 'Edit report'}
       footer={footer}
     >
       <ScrollBody ref={scrollRef}>
         <ReportFields form={form} />
+        <PendingAddressBanner photoIds={photoIds} />
         <SectionHeading
           title={joinParts([
             formatCount(photoIds.length, 'photo'),
@@ -94,7 +115,8 @@ export default function ReportBuilder({
       {discardGuard.prompt && (
         <DiscardDialog
           message="Your changes to this report aren’t saved."
-          {...discardGuard.prompt}
+          onKeepEditing={discardGuard.prompt.onKeepEditing}
+          onDiscard={discardChanges}
         />
       )}
     </ScreenLayout>

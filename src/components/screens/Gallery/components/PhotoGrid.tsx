@@ -14,6 +14,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { MessageView, TextButton } from 'src/components/common';
 import { groupPhotosByDay } from 'src/domain/gallery/photoDays';
 import { createPhotoSearch } from 'src/domain/gallery/photoSearch';
@@ -50,7 +51,8 @@ export default function PhotoGrid({
       (COLUMN_COUNT - 1) * CELL_GAP) /
     COLUMN_COUNT;
 
-  const [query, setQuery] = useState('');
+  const query = useStore(selection, state => state.query);
+  const setQuery = (text: string): void => selection.setState({ query: text });
   const deferredQuery = useDeferredValue(query);
   const [searchPhotos] = useState(createPhotoSearch);
   const days = useMemo(() => groupPhotosByDay(photos), [photos]);

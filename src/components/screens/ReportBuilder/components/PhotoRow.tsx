@@ -1,18 +1,15 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
-import Sortable from 'react-native-sortables';
 import {
   ActionSheet,
   DimmingPressable,
-  Icon,
   RoundButton,
   Thumbnail,
   Typography,
   type SheetAction,
 } from 'src/components/common';
 import { useCurrentTime, useDisplayUri, usePhoto } from 'src/hooks';
-import { RADII, SIZES, SPACING, useColors } from 'src/theme';
+import { SPACING } from 'src/theme';
 import type { Photo } from 'src/types';
 import {
   collapseWhitespace,
@@ -22,6 +19,7 @@ import {
   getDayIndex,
   type ZonedTime,
 } from 'src/utils/format';
+import DraggableRow from './DraggableRow';
 
 interface PhotoRowProps {
   photoId: string;
@@ -46,7 +44,6 @@ function PhotoRow({
   onMove,
   onRemove,
 }: PhotoRowProps): ReactElement {
-  const colors = useColors();
   const now = useCurrentTime();
   const photo = usePhoto(photoId);
   const uri = useDisplayUri(photo?.thumbnailUri);
@@ -82,8 +79,7 @@ function PhotoRow({
   ];
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.surface }]}>
-      {index > 0 && <Divider style={styles.divider} />}
+    <DraggableRow hasDivider={index > 0}>
       <DimmingPressable
         role="button"
         aria-label={`Photo ${photoNumber}: ${note}`}
@@ -123,15 +119,7 @@ function PhotoRow({
         label={`Remove photo ${photoNumber}`}
         onPress={() => onRemove(photoId)}
       />
-      <Sortable.Handle>
-        <View testID="drag-handle" style={styles.handle}>
-          <Icon
-            name="drag-horizontal-variant"
-            size={24}
-            color="onSurfaceVariant"
-          />
-        </View>
-      </Sortable.Handle>
+
       {isMenuOpen && (
         <ActionSheet
           title={`Photo ${photoNumber}`}
@@ -139,25 +127,13 @@ function PhotoRow({
           onDismiss={() => setIsMenuOpen(false)}
         />
       )}
-    </View>
+    </DraggableRow>
   );
 }
 
 export default memo(PhotoRow);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: SPACING.xs,
-    borderRadius: RADII.card,
-  },
-  divider: {
-    position: 'absolute',
-    top: 0,
-    right: SPACING.lg,
-    left: SPACING.lg,
-  },
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -168,10 +144,4 @@ const styles = StyleSheet.create({
   number: { minWidth: 22, marginRight: 2 },
   thumbnail: { width: 48, height: 48 },
   text: { flex: 1, marginLeft: SPACING.md },
-  handle: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

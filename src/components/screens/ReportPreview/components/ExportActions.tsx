@@ -77,10 +77,15 @@ export default function ExportActions({
       </ButtonRow>
       {pendingExport && problem && (
         <PromptDialog
-          title="This PDF is out of date"
+          title={
+            report.state === 'draft'
+              ? 'This PDF is out of date'
+              : 'This PDF may be out of date'
+          }
           message={problem.description}
           onDismiss={() => setPendingExport(null)}
         >
+          <TextButton label="Cancel" onPress={() => setPendingExport(null)} />
           <TextButton
             label={`${pendingExport.label} old PDF`}
             onPress={() => answerPrompt(pendingExport)}

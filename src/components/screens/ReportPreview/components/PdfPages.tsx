@@ -34,7 +34,7 @@ export default function PdfPages({ uri }: PdfPagesProps): ReactElement {
         icon="eye-off-outline"
         tone="warning"
         title="Can’t show this PDF here"
-        message="You can still share or save it, and open it in another app."
+        message="Try sharing it to another app, or regenerate the report."
       >
         <TextButton label="Try again" onPress={() => setState('loading')} />
       </MessageView>

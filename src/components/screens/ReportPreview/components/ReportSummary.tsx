@@ -36,7 +36,7 @@ export default function ReportSummary({
         <Typography variant="caption" color="onSurfaceVariant">
           {joinParts([
             pageCount !== null && formatCount(pageCount, 'page'),
-            formatCount(photoIds.length, 'photo'),
+            report.state === 'ready' && formatCount(photoIds.length, 'photo'),
             sizeBytes !== null && formatFileSize(sizeBytes),
             problem && problem.label,
           ])}

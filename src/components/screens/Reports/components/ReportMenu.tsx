@@ -38,7 +38,8 @@ export default function ReportMenu({ report }: ReportMenuProps): ReactElement {
     {
       label: 'Edit',
       icon: 'pencil-outline',
-      isDisabled: job !== undefined,
+      // With no photos left, a new PDF would replace the only record of them.
+      isDisabled: job !== undefined || !hasPhotos,
       onPress: () =>
         navigation.navigate('ReportBuilder', {
           reportId: report.id,
