@@ -26,6 +26,10 @@ describe('getFirstImageStep', () => {
     [249_999, 1400],
     [170_000, 1400],
     [169_999, 1200],
+    [150_000, 1200],
+    [149_999, 1100],
+    [125_000, 1100],
+    [124_999, 1000],
     [-1, 640],
   ])('starts a budget of %d bytes at %d px', (budgetBytes, expectedPx) => {
     expect(getFirstImageStep(budgetBytes).longEdgePx).toBe(expectedPx);
