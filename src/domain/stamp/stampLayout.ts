@@ -1,10 +1,12 @@
-import { fitAspectRatio } from 'src/domain/geometry';
+import { fitAspectRatio, limitLongEdge } from 'src/domain/geometry';
 import type { PoppinsWeight, Rect, Size, StampLineKind } from 'src/types';
 import { hasRightToLeftCharacter } from './textDirection';
 
 const FONT_SIZE_TO_IMAGE_HEIGHT = 0.025;
 const MAX_LOGO_TO_IMAGE_WIDTH = 0.15;
 const MAX_LOGO_TO_IMAGE_HEIGHT = 0.12;
+const MAX_FULL_SIZE_PIXEL_COUNT = 17_000_000;
+const REDUCED_LONG_EDGE_PX = 4096;
 
 export const STAMP_COLORS = {
   band: 'rgba(0, 0, 0, 0.62)',
@@ -38,6 +40,13 @@ export interface StampMetrics {
   ruleThickness: number;
   /** Space above and below the rule. */
   ruleMargin: number;
+}
+
+/** The 12 to 16 MP that phones deliver are not resampled, which is slow and blurs. A larger photo is, to bound memory. */
+export function getStampedSize(originalSize: Size): Size {
+  return originalSize.width * originalSize.height > MAX_FULL_SIZE_PIXEL_COUNT
+    ? limitLongEdge(originalSize, REDUCED_LONG_EDGE_PX)
+    : originalSize;
 }
 
 export function getStampMetrics(imageSize: Size): StampMetrics {

@@ -1,6 +1,6 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
-import { limitLongEdge } from 'src/domain/geometry';
 import type { ExifFields } from 'src/domain/stamp/exifFields';
+import { getStampedSize } from 'src/domain/stamp/stampLayout';
 import type { Services, Size, StampLine } from 'src/types';
 import { buildExifPayload } from '../exif/buildExifPayload';
 import {
@@ -17,6 +17,7 @@ import {
   createRect,
   createSurface,
   encodeSurface,
+  fillRect,
   getImageSize,
   loadImage,
 } from '../skiaImages';
@@ -24,7 +25,6 @@ import { drawStampBand } from './drawStampBand';
 import { createScaledLogoCache, type ScaledLogo } from './scaledLogoCache';
 import { createStampFonts, type StampFonts } from './stampFonts';
 
-const MAX_LONG_EDGE_PX = 4096;
 export const JPEG_QUALITY = 90;
 /** Cameras write the ICC profile after EXIF and XMP segments of at most 64 kB each. */
 const ICC_SEARCH_BYTES = 512 * 1024;
@@ -72,7 +72,7 @@ export function createStampRenderer({
   ): void {
     const canvas = surface.getCanvas();
     // Without this, the previous photo would show through an original that decodes only partly.
-    canvas.clear(skia.Color('black'));
+    fillRect(skia, canvas, createRect(size), 'black');
     canvas.drawImageRectOptions(
       original,
       createRect(getImageSize(original)),
@@ -98,7 +98,7 @@ export function createStampRenderer({
       cachedFonts ??= createStampFonts(skia, await fonts.loadStampFonts());
       const original = await loadImage(graphics, originalPath);
       try {
-        const size = limitLongEdge(getImageSize(original), MAX_LONG_EDGE_PX);
+        const size = getStampedSize(getImageSize(original));
         const logo =
           logoPath === null
             ? null
