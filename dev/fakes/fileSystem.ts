@@ -1,5 +1,5 @@
-import { fromByteArray, toByteArray } from 'base64-js';
 import type { FileSystem } from 'src/types';
+import { encodeBase64, decodeBase64 } from './base64';
 import { beginWrite, readDiskFile, writeDiskFile, type FakeDisk } from './disk';
 
 const DOCUMENT_DIRECTORY = '/documents';
@@ -60,8 +60,8 @@ export function createFakeFileSystem(
     getSizeBytes: async path => readDiskFile(disk, path).length,
     getFreeBytes: async () => disk.freeBytes,
     readBase64: async (path, maxByteCount) =>
-      fromByteArray(readDiskFile(disk, path).subarray(0, maxByteCount)),
-    writeBase64: async (path, base64) => writeFile(path, toByteArray(base64)),
+      encodeBase64(readDiskFile(disk, path).subarray(0, maxByteCount)),
+    writeBase64: async (path, base64) => writeFile(path, decodeBase64(base64)),
     copyFile,
     async moveFile(sourcePath, destinationPath) {
       await copyFile(sourcePath, destinationPath);

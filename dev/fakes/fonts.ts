@@ -1,5 +1,5 @@
-import { fromByteArray } from 'base64-js';
 import type { Fonts, PoppinsWeight, SkiaApi } from 'src/types';
+import { encodeBase64 } from './base64';
 
 const POPPINS_PATHS: Record<PoppinsWeight, string> = {
   400: 'assets/fonts/Poppins-Regular.ttf',
@@ -39,6 +39,6 @@ export function createFakeFonts(
         })),
       ),
     readPoppinsBase64: async weight =>
-      fromByteArray(await readProjectFile(POPPINS_PATHS[weight])),
+      encodeBase64(await readProjectFile(POPPINS_PATHS[weight])),
   };
 }

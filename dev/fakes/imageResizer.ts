@@ -1,5 +1,4 @@
 import type { MipmapMode } from '@shopify/react-native-skia';
-import { toByteArray } from 'base64-js';
 import {
   FILTER_MODE_LINEAR,
   IMAGE_FORMAT_JPEG,
@@ -7,6 +6,7 @@ import {
 } from 'src/imaging/skiaEnums';
 import { encodeSurface, loadImage, runOnSurface } from 'src/imaging/skiaImages';
 import type { Graphics, ImageResizer } from 'src/types';
+import { decodeBase64 } from './base64';
 import type { FakeDisk } from './disk';
 import { writeTemporaryFile } from './fileSystem';
 
@@ -51,7 +51,7 @@ export function createFakeImageResizer(
           );
           return encodeSurface(surface, size, IMAGE_FORMATS[format], quality);
         });
-        const bytes = toByteArray(base64);
+        const bytes = decodeBase64(base64);
         return {
           ...size,
           path: writeTemporaryFile(disk, bytes),
