@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import {
   applyChange,
   doubleTapControl,
+  getControl,
+  getInput,
   queryHeading,
   renderApp,
   tapControls,
@@ -69,6 +71,17 @@ it('stays open after a double tap on a photo’s Back button', async () => {
   await doubleTapControl('Back');
 
   expect(queryHeading('Gallery')).toBeOnTheScreen();
+});
+
+it('opens the last of two photos tapped together with its own note', async () => {
+  await openGallery();
+  const cells = [getControl(/Drain/), getControl(/Wall/)];
+
+  for (const cell of cells) {
+    await applyChange(() => fireEvent.press(cell));
+  }
+
+  expect(getInput('Note')).toHaveDisplayValue('Wall');
 });
 
 describe('search', () => {

@@ -22,7 +22,13 @@ export default function PhotoDetail({
       footer={<PhotoActions jobs={jobs} isNewCapture={isNewCapture} />}
     >
       {photo && (
-        <PhotoContent photo={photo} jobs={jobs} isNewCapture={isNewCapture} />
+        // A second tap in the Gallery changes photoId in place. The key discards the first photo's note.
+        <PhotoContent
+          key={photoId}
+          photo={photo}
+          jobs={jobs}
+          isNewCapture={isNewCapture}
+        />
       )}
     </ScreenLayout>
   );
