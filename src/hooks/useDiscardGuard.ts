@@ -12,7 +12,7 @@ interface DiscardGuard {
   allowRemoval(): void;
 }
 
-/** Holds back Android's back button, the iOS swipe and the Back button while there are unsaved changes. */
+/** Blocks Android's back button, the iOS swipe and the Back button while there are unsaved changes. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const isRemovalAllowed = useRef(false);
@@ -28,10 +28,18 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     }
   });
 
+  function discardChanges(action: NavigationAction): void {
+    // On a double tap, a second dispatch would close the screen below too.
+    if (!isRemovalAllowed.current) {
+      isRemovalAllowed.current = true;
+      navigation.dispatch(action);
+    }
+  }
+
   return {
     prompt: blockedAction && {
       onKeepEditing: () => setBlockedAction(null),
-      onDiscard: () => navigation.dispatch(blockedAction),
+      onDiscard: () => discardChanges(blockedAction),
     },
     allowRemoval() {
       isRemovalAllowed.current = true;

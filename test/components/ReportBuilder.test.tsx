@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  doubleTapControl,
   fireViewEvent,
   getControl,
   getInput,
@@ -194,4 +195,14 @@ it('warns that a photo has no address yet', async () => {
   expect(
     screen.getByText(/^1 photo will show “Address pending”/),
   ).toBeOnTheScreen();
+});
+
+it('closes only the builder on a double tap on Discard', async () => {
+  await openBuilder();
+  await typeText('Title', 'Site A');
+  await tapControls('Back');
+
+  await doubleTapControl('Discard');
+
+  expect(queryHeading('Gallery')).toBeOnTheScreen();
 });
