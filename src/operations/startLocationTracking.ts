@@ -1,31 +1,13 @@
 import {
   getFixDeviceTimeMs,
-  isLiveInterval,
   isLocationAllowed,
+  type FixTiming,
 } from 'src/domain/location/fix';
-import type { Clock, LocationFix, Unsubscribe } from 'src/types';
+import type { LocationFix, Unsubscribe } from 'src/types';
 import type { AppContext } from './appContext';
 
-// A watch goes silent when iOS pauses it, or when location was off as it started on Android.
-const WATCH_SILENCE_TIMEOUT_MS = 15_000;
-
-/** Returns a function that maps the timestamp of each fix of one watch to the device clock. */
-function createTimestampMapper(clock: Clock): (timestampMs: number) => number {
-  let previous: { timestampMs: number; receiptMs: number } | null = null;
-  return timestampMs => {
-    const nowMs = clock.getNowMs();
-    const previousTimestampMs =
-      previous &&
-      isLiveInterval(
-        timestampMs - previous.timestampMs,
-        nowMs - previous.receiptMs,
-      )
-        ? previous.timestampMs
-        : null;
-    previous = { timestampMs, receiptMs: nowMs };
-    return getFixDeviceTimeMs(timestampMs, previousTimestampMs, nowMs);
-  };
-}
+// A watch stops reporting when iOS pauses it, or when location was off as it started on Android.
+const WATCH_IDLE_TIMEOUT_MS = 15_000;
 
 /** Returns the last fix, or null when its age is unknown because the device clock was set back. */
 function getFixWithKnownAge({
@@ -39,15 +21,20 @@ function getFixWithKnownAge({
 function startWatch(
   context: AppContext,
   isPrecise: boolean,
-  onSilence: () => void,
+  onIdleTimeout: () => void,
 ): Unsubscribe {
   const { services, stores } = context;
   const { clock, location } = services;
-  const mapTimestamp = createTimestampMapper(clock);
-  let cancelWatchdog = clock.startTimer(onSilence, WATCH_SILENCE_TIMEOUT_MS);
+  let previousTiming: FixTiming | null = null;
+  let cancelWatchdog = clock.startTimer(onIdleTimeout, WATCH_IDLE_TIMEOUT_MS);
 
   function handleFix(fix: LocationFix): void {
-    const timestampMs = mapTimestamp(fix.timestampMs);
+    const timing = {
+      timestampMs: fix.timestampMs,
+      receiptMs: clock.getNowMs(),
+    };
+    const timestampMs = getFixDeviceTimeMs(timing, previousTiming);
+    previousTiming = timing;
     const lastFix = getFixWithKnownAge(context);
     // A restarted watch reports cached fixes, which must neither renew nor replace the last fix.
     const isRepeated =
@@ -62,7 +49,7 @@ function startWatch(
       hasWatchError: false,
     });
     cancelWatchdog();
-    cancelWatchdog = clock.startTimer(onSilence, WATCH_SILENCE_TIMEOUT_MS);
+    cancelWatchdog = clock.startTimer(onIdleTimeout, WATCH_IDLE_TIMEOUT_MS);
   }
 
   const stopWatch = location.watchPosition({

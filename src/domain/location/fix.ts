@@ -13,6 +13,13 @@ export type PhotoLocation = Pick<
   'lat' | 'lon' | 'accuracyM' | 'altitudeM' | 'fixAgeS' | 'isLocationMocked'
 >;
 
+export interface FixTiming {
+  /** When the fix was measured, on the provider's clock. */
+  timestampMs: number;
+  /** When the fix arrived, on the device clock. */
+  receiptMs: number;
+}
+
 export function isLocationAllowed(
   status: PermissionStatuses['location'],
 ): boolean {
@@ -41,18 +48,20 @@ export function isLiveInterval(
 }
 
 /**
- * Returns when a fix was measured, on the device clock. With a null `previousTimestampMs` the fix
- * can come from a cache, so its own timestamp counts. A fix that advances on the previous one is
- * live, so its time of receipt counts, even when the provider's clock differs from the device clock.
+ * Returns when a fix was measured, on the device clock. A live fix is dated by its receipt, because
+ * the provider's clock can differ. Any other fix can come from a cache, so its timestamp counts.
  */
 export function getFixDeviceTimeMs(
-  timestampMs: number,
-  previousTimestampMs: number | null,
-  nowMs: number,
+  { timestampMs, receiptMs }: FixTiming,
+  previousTiming: FixTiming | null,
 ): number {
   const isLive =
-    previousTimestampMs !== null && timestampMs > previousTimestampMs;
-  return isLive ? nowMs : Math.min(timestampMs, nowMs);
+    previousTiming !== null &&
+    isLiveInterval(
+      timestampMs - previousTiming.timestampMs,
+      receiptMs - previousTiming.receiptMs,
+    );
+  return isLive ? receiptMs : Math.min(timestampMs, receiptMs);
 }
 
 export function getCoordinates({

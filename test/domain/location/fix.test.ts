@@ -64,10 +64,20 @@ it.each([
 it.each([
   ['a first fix by its timestamp', 2000, null, 2000],
   ['a first fix from the future by its receipt', 9000, null, 5000],
-  ['an advancing fix by its receipt', 2000, 1000, 5000],
-  ['a repeated fix by its timestamp', 2000, 2000, 2000],
-])('dates %s', (_description, timestampMs, previousTimestampMs, expected) => {
-  expect(getFixDeviceTimeMs(timestampMs, previousTimestampMs, 5000)).toBe(
-    expected,
-  );
+  [
+    'an advancing fix by its receipt',
+    2000,
+    { timestampMs: 1000, receiptMs: 4000 },
+    5000,
+  ],
+  [
+    'a repeated fix by its timestamp',
+    2000,
+    { timestampMs: 2000, receiptMs: 4000 },
+    2000,
+  ],
+])('dates %s', (_description, timestampMs, previousTiming, expected) => {
+  expect(
+    getFixDeviceTimeMs({ timestampMs, receiptMs: 5000 }, previousTiming),
+  ).toBe(expected);
 });
