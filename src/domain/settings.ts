@@ -1,9 +1,22 @@
 import type { LogoSettings, Settings } from 'src/types';
 
 /** The regions for which Unicode CLDR gives US Letter as the paper size. */
-const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(
-  ' ',
-);
+const LETTER_REGION_CODES = [
+  'BZ',
+  'CA',
+  'CL',
+  'CO',
+  'CR',
+  'GT',
+  'MX',
+  'NI',
+  'PA',
+  'PH',
+  'PR',
+  'SV',
+  'US',
+  'VE',
+];
 
 export const NO_LOGO_SETTINGS: LogoSettings = {
   logoUri: null,

@@ -6,13 +6,16 @@ export interface PhotoDay {
   photos: Photo[];
 }
 
+// ISO timestamps in UTC order like the instants; localeCompare is far slower on Hermes.
+function compareCaptureTimes(first: Photo, second: Photo): number {
+  if (first.capturedAt === second.capturedAt) {
+    return 0;
+  }
+  return first.capturedAt < second.capturedAt ? -1 : 1;
+}
+
 export function sortOldestFirst(photos: Photo[]): Photo[] {
-  // ISO timestamps in UTC order like the instants; localeCompare is far slower on Hermes.
-  return [...photos].sort((first, second) =>
-    first.capturedAt < second.capturedAt
-      ? -1
-      : Number(first.capturedAt > second.capturedAt),
-  );
+  return [...photos].sort(compareCaptureTimes);
 }
 
 /** Groups photos by the date in each one's stored UTC offset. Days and photos are newest first. */

@@ -76,10 +76,11 @@ function findDueCacheKey({ stores, services }: AppContext): string | undefined {
 export function resolvePendingAddresses(context: AppContext): Promise<void> {
   return context.singleFlight.run('resolvePendingAddresses', async () => {
     let cacheKey = findDueCacheKey(context);
-    while (
-      cacheKey !== undefined &&
-      (await resolveAddress(context, cacheKey)) !== 'unreachable'
-    ) {
+    while (cacheKey !== undefined) {
+      const status = await resolveAddress(context, cacheKey);
+      if (status === 'unreachable') {
+        return;
+      }
       cacheKey = findDueCacheKey(context);
     }
   });

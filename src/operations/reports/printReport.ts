@@ -122,7 +122,9 @@ async function storePdf(
         site,
         perPage,
         includeCoords,
-        photoIds: printedPhotos.map(photo => photo.id).filter(photos.get),
+        photoIds: printedPhotos
+          .map(photo => photo.id)
+          .filter(photoId => photos.get(photoId) !== undefined),
         pdfUri,
         pageCount: pdf.pageCount,
         sizeBytes,

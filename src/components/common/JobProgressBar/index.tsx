@@ -17,9 +17,8 @@ function describeProgress({
   if (phase === 'printing') {
     return 'Writing the PDF…';
   }
-  return `${phase === 'restamping' ? 'Updating stamp' : 'Preparing photo'} ${
-    completedCount + 1
-  } of ${totalCount}`;
+  const action = phase === 'restamping' ? 'Updating stamp' : 'Preparing photo';
+  return `${action} ${completedCount + 1} of ${totalCount}`;
 }
 
 export default function JobProgressBar({

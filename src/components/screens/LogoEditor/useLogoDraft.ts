@@ -47,14 +47,15 @@ export function useLogoDraft(): LogoDraft {
 
   const source = importedLogo?.source ?? savedSource;
   const preview = useMemo(() => {
-    const logo =
-      source && renderLogo(context.services.graphics.skia, source, background);
-    return (
-      logo && {
-        uri: createPngDataUri(logo.pngBase64),
-        aspectRatio: logo.aspectRatio,
-      }
+    if (source === null) {
+      return null;
+    }
+    const { pngBase64, aspectRatio } = renderLogo(
+      context.services.graphics.skia,
+      source,
+      background,
     );
+    return { uri: createPngDataUri(pngBase64), aspectRatio };
   }, [context, source, background]);
 
   function startProcessing(): void {

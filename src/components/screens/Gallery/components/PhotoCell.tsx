@@ -18,19 +18,29 @@ interface PhotoCellProps {
   onOpen?: (photoId: string) => void;
 }
 
-function getBadges(photo: Photo): { icon: IconName; label: string }[] {
-  const badges: { icon: IconName; label: string }[] = [
-    { icon: 'text', label: photo.note },
-    {
+interface Badge {
+  icon: IconName;
+  label: string;
+}
+
+function getBadges(photo: Photo): Badge[] {
+  const badges: Badge[] = [];
+  if (photo.note !== '') {
+    badges.push({ icon: 'text', label: photo.note });
+  }
+  if (photo.addressState === 'pending') {
+    badges.push({
       icon: 'map-marker-question-outline',
-      label: photo.addressState === 'pending' ? 'Address pending' : '',
-    },
-    {
+      label: 'Address pending',
+    });
+  }
+  if (photo.lat === null) {
+    badges.push({
       icon: 'map-marker-off-outline',
-      label: photo.lat === null ? 'Location unavailable' : '',
-    },
-  ];
-  return badges.filter(badge => badge.label !== '');
+      label: 'Location unavailable',
+    });
+  }
+  return badges;
 }
 
 function PhotoCell({

@@ -65,10 +65,9 @@ export default function PhotoGrid({
   }, [days, searchPhotos, deferredQuery]);
 
   const listRef = useRef<FlashListRef<GridRow>>(null);
-  useEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [deferredQuery],
-  );
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [deferredQuery]);
 
   const renderRow = useCallback(
     ({ item }: { item: GridRow }) =>
