@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { parseArgs, parseEnv } from 'node:util';
 import { isHttpsUrl } from 'src/config/isHttpsUrl';
 import { createHttpGeocoder } from 'src/networking/httpGeocoder';
-import type { Coordinates } from 'src/types';
+import { parsePosition } from './parsePosition';
 
 // The files that react-native-dotenv reads for a release build, highest precedence first.
 const ENV_FILE_NAMES = [
@@ -14,7 +14,6 @@ const ENV_FILE_NAMES = [
 ];
 // The Royal Observatory in Greenwich. A regional geocoder needs --position.
 const DEFAULT_POSITION = '51.4779,-0.0015';
-const POSITION_PATTERN = /^(-?\d+(?:\.\d+)?),(-?\d+(?:\.\d+)?)$/;
 
 function readGeocoderUrl(): string {
   const fileVariables = ENV_FILE_NAMES.filter(existsSync).map(
@@ -32,16 +31,6 @@ function readGeocoderUrl(): string {
     throw new Error('GEOCODER_URL must be an https:// URL without whitespace.');
   }
   return url;
-}
-
-function parsePosition(position: string): Coordinates {
-  const match = POSITION_PATTERN.exec(position);
-  if (match === null) {
-    throw new Error(
-      `--position must be LAT,LON in decimal degrees, received "${position}"`,
-    );
-  }
-  return { lat: Number(match[1]), lon: Number(match[2]) };
 }
 
 async function checkGeocoder(): Promise<void> {

@@ -10,6 +10,7 @@ import {
 import { SAMPLE_ADDRESS } from '../fakes/geocoder';
 import { SAMPLE_POSITION } from '../fakes/location';
 import { SAMPLE_PROFILE, SAMPLE_SCENES } from '../samples/scenes';
+import { parsePosition } from './parsePosition';
 
 const USAGE = `Usage: npm run sample-report -- --output-directory DIR [--logo FILE] [--company TEXT] [--title TEXT]
        [--note TEXT] [--address TEXT] [--position=LAT,LON] [--dms] [--per-page 1|2] [PHOTO...]`;
@@ -29,19 +30,6 @@ export interface SampleReportOptions {
 /** npm runs scripts from the project's root, and records the user's directory in INIT_CWD. */
 function resolveUserPath(userPath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', userPath);
-}
-
-function parsePosition(text: string): Coordinates {
-  const values = text
-    .split(',')
-    .map(part => (part.trim() === '' ? NaN : Number(part)));
-  const [lat, lon] = values;
-  if (values.length !== 2 || !(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
-    throw new Error(
-      `--position must be LAT,LON in decimal degrees, received "${text}"`,
-    );
-  }
-  return { lat, lon };
 }
 
 /** Applies the rule of one of the app's form fields to an option's text. */

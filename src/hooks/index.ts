@@ -9,4 +9,5 @@ export * from './usePermissions';
 export * from './usePhotoSharing';
 export * from './useRecords';
 export * from './useReportGeneration';
+export * from './useSavedLogo';
 export * from './useToast';

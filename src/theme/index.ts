@@ -3,3 +3,4 @@ export * from './illustrations';
 export * from './libraryThemes';
 export * from './metrics';
 export * from './typography';
+export * from './useColors';

@@ -6,7 +6,6 @@ import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
-  useTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
@@ -86,8 +85,4 @@ export function createNavigationTheme({
       notification: colors.error,
     },
   };
-}
-
-export function useColors(): Colors {
-  return useTheme<PaperTheme>().colors;
 }

@@ -1,5 +1,5 @@
 export { default as ActionSheet, type SheetAction } from './ActionSheet';
-export { default as Banner, type BannerProps } from './Banner';
+export { default as Banner } from './Banner';
 export { default as Button } from './Button';
 export { default as ButtonRow } from './ButtonRow';
 export { default as Card } from './Card';

@@ -1,19 +1,10 @@
 import { buildReportFileName } from 'src/domain/fileNames';
-import { MissingFileError, type Report, type SavePdfResult } from 'src/types';
-import type { ZonedTime } from 'src/utils/format';
+import { MissingFileError, type SavePdfResult } from 'src/types';
 import type { AppContext } from '../appContext';
 import { resolveExistingPath } from '../files/paths';
 import { createShareDirectory } from '../files/shareDirectory';
-import { getLocalTime } from '../time';
+import { getReportTime } from './getReportTime';
 import { getReport } from './updateReport';
-
-/** The time by which a report is listed and named. */
-export function getReportTime(context: AppContext, report: Report): ZonedTime {
-  return getLocalTime(
-    context.services.clock,
-    Date.parse(report.generatedAt ?? report.createdAt),
-  );
-}
 
 async function copyPdfForSharing(
   context: AppContext,

@@ -12,7 +12,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-export interface BannerProps {
+interface BannerProps {
   tone: Tone;
   message: string;
   icon?: IconName;

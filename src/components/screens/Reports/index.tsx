@@ -8,7 +8,7 @@ import {
 } from 'src/components/common';
 import { describeUnreadableRecords } from 'src/domain/errorMessages';
 import { useAppContext, useReports } from 'src/hooks';
-import { getReportTime } from 'src/operations/reports/shareReport';
+import { getReportTime } from 'src/operations/reports/getReportTime';
 import { SPACING } from 'src/theme';
 import type { ScreenProps } from 'src/types';
 import ReportCard from './components/ReportCard';

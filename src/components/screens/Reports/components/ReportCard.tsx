@@ -14,7 +14,7 @@ import {
   usePhoto,
   useReportGeneration,
 } from 'src/hooks';
-import { getReportTime } from 'src/operations/reports/shareReport';
+import { getReportTime } from 'src/operations/reports/getReportTime';
 import { RADII, SPACING, useColors } from 'src/theme';
 import type { Report } from 'src/types';
 import { formatCount, formatDate, joinParts } from 'src/utils/format';
