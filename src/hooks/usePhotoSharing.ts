@@ -5,7 +5,7 @@ import { useJob, type JobState } from './useJob';
 import { useToast } from './useToast';
 
 interface PhotoSharing extends JobState {
-  share(photoIds: string[]): void;
+  startSharing(photoIds: string[]): void;
 }
 
 export function usePhotoSharing(): PhotoSharing {
@@ -15,7 +15,7 @@ export function usePhotoSharing(): PhotoSharing {
 
   return {
     ...jobState,
-    share: photoIds =>
+    startSharing: photoIds =>
       run(async options => {
         const { restampedCount } = await sharePhotos(
           context,

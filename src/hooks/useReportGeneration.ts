@@ -10,7 +10,7 @@ import { useToast } from './useToast';
 interface ReportGeneration {
   /** The report's running generation, whichever screen started it. */
   job: ReportJob | undefined;
-  generate(definition: ReportDefinition, onSuccess?: () => void): void;
+  startGeneration(definition: ReportDefinition, onSuccess?: () => void): void;
 }
 
 export function useReportGeneration(
@@ -23,7 +23,7 @@ export function useReportGeneration(
 
   return {
     job: useStore(context.stores.reportJobs, jobs => jobs[reportId]),
-    generate: (definition, onSuccess) =>
+    startGeneration: (definition, onSuccess) =>
       run(async () => {
         const { restampedCount } = await generateReport(context, definition);
         if (restampedCount > 0) {

@@ -44,10 +44,10 @@ describe('getLocationWarning', () => {
     [{ permission: 'approximate' }, /^Location is approximate/, 'openSettings'],
     [{ hasWatchError: true, fix: null }, /^No location signal/, null],
     [{ hasWatchError: true, nowMs: 30_001 }, /^No location signal/, null],
-  ])('warns about %j', (changes, expectedMessage, remedy) => {
+  ])('warns about %j', (changes, expectedMessage, actionName) => {
     expect(getLocationWarning(createSnapshot(changes))).toEqual({
       message: expect.stringMatching(expectedMessage),
-      remedy,
+      actionName,
     });
   });
 

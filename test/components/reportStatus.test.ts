@@ -1,4 +1,4 @@
-import { getReportProblem } from 'src/components/screens/Reports/reportStatus';
+import { getReportWarning } from 'src/components/screens/Reports/reportStatus';
 
 function createReport(changes) {
   return {
@@ -9,8 +9,8 @@ function createReport(changes) {
   };
 }
 
-it('finds no problem in a ready report', () => {
-  expect(getReportProblem(createReport({ state: 'ready' }))).toBeNull();
+it('has no warning for a ready report', () => {
+  expect(getReportWarning(createReport({ state: 'ready' }))).toBeNull();
 });
 
 it.each([
@@ -20,7 +20,7 @@ it.each([
   [{ state: 'draft', photoIds: [] }, 'No photos left', 'warning'],
   [{ state: 'failed', photoIds: [] }, 'No photos left', 'warning'],
 ])('labels %j without a running job as "%s"', (changes, label, tone) => {
-  expect(getReportProblem(createReport(changes))).toMatchObject({
+  expect(getReportWarning(createReport(changes))).toMatchObject({
     label,
     tone,
   });
@@ -43,7 +43,7 @@ it.each([
   ],
   [{ photoIds: [], pdfUri: null }, 'All of its photos were deleted.'],
 ])('describes %j', (changes, expectedDescription) => {
-  expect(getReportProblem(createReport(changes)).description).toBe(
+  expect(getReportWarning(createReport(changes)).description).toBe(
     expectedDescription,
   );
 });

@@ -2,7 +2,7 @@ import type { Coordinates, LocationFix, Photo } from 'src/types';
 import { formatDecimalDegrees } from 'src/utils/format';
 import { getCoordinates, type PhotoLocation } from './fix';
 
-const CACHE_KEY_PLACE_COUNT = 4;
+const CACHE_KEY_DECIMAL_COUNT = 4;
 /** The wait before the next attempt, indexed by the count of failed attempts. */
 const ATTEMPT_DELAYS_MS = [0, 30_000, 300_000];
 const MAX_ADDRESS_ACCURACY_M = 150;
@@ -16,7 +16,7 @@ export interface LocatedAddress extends Coordinates {
 
 export function getCacheKey({ lat, lon }: Coordinates): string {
   return [lat, lon]
-    .map(value => formatDecimalDegrees(value, CACHE_KEY_PLACE_COUNT))
+    .map(value => formatDecimalDegrees(value, CACHE_KEY_DECIMAL_COUNT))
     .join(',');
 }
 

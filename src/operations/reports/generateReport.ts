@@ -95,14 +95,14 @@ export function generateReport(
     const report = previousReport ?? createReport(context, definition);
     const controller = new AbortController();
     const { signal } = controller;
-    const cancel = (): void => {
+    const cancelJob = (): void => {
       // Once the new PDF is stored, there is nothing left to restore.
       if (reports.get(id)?.pdfUri === report.pdfUri) {
         controller.abort();
       }
     };
     const onProgress = (progress: JobProgress): void =>
-      reportJobs.setState({ [id]: { progress, cancel } });
+      reportJobs.setState({ [id]: { progress, cancel: cancelJob } });
 
     try {
       reports.save(id, { ...report, state: 'generating' });

@@ -1,15 +1,15 @@
 import type { CoordFormat, Coordinates } from 'src/types';
 
-const DECIMAL_PLACE_COUNT = 6;
+const COORDINATE_DECIMAL_COUNT = 6;
 const TENTHS_PER_MINUTE = 600;
 const TENTHS_PER_DEGREE = 36_000;
 
-/** Rounds to `placeCount` decimals. A value that rounds to zero has no minus sign. */
+/** Rounds to `decimalCount` decimals. A value that rounds to zero has no minus sign. */
 export function formatDecimalDegrees(
   value: number,
-  placeCount: number,
+  decimalCount: number,
 ): string {
-  return Number(value.toFixed(placeCount)).toFixed(placeCount);
+  return Number(value.toFixed(decimalCount)).toFixed(decimalCount);
 }
 
 export function formatDms(value: number, axis: 'lat' | 'lon'): string {
@@ -34,7 +34,7 @@ export function formatCoordinates(
     return `${formatDms(lat, 'lat')} ${formatDms(lon, 'lon')}`;
   }
   return [lat, lon]
-    .map(value => formatDecimalDegrees(value, DECIMAL_PLACE_COUNT))
+    .map(value => formatDecimalDegrees(value, COORDINATE_DECIMAL_COUNT))
     .join(', ');
 }
 

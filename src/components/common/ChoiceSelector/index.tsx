@@ -11,7 +11,7 @@ import DimmingPressable from '../DimmingPressable';
 import Icon, { type IconName } from '../Icon';
 import Typography from '../Typography';
 
-const TOUCH_OVERHANG = (SIZES.touchTarget - SIZES.selector) / 2;
+const HIT_SLOP = (SIZES.touchTarget - SIZES.selector) / 2;
 
 export interface Choice<Value> {
   value: Value;
@@ -83,9 +83,9 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     gap: SPACING.sm,
-    marginVertical: -TOUCH_OVERHANG,
+    marginVertical: -HIT_SLOP,
   },
-  touchTarget: { flex: 1, paddingVertical: TOUCH_OVERHANG },
+  touchTarget: { flex: 1, paddingVertical: HIT_SLOP },
   label: { flexShrink: 1 },
   choice: {
     flexGrow: 1,

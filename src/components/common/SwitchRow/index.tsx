@@ -9,7 +9,7 @@ import DimmingPressable from '../DimmingPressable';
 import Typography from '../Typography';
 
 const THUMB_SIZE = 22;
-const THUMB_TRAVEL = 18;
+const MAX_THUMB_OFFSET = 18;
 const TRACK_PADDING = 3;
 
 interface SwitchRowProps {
@@ -29,7 +29,7 @@ export default function SwitchRow({
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+        translateX: withTiming(isOn ? MAX_THUMB_OFFSET : 0, {
           duration: DURATIONS_MS.short,
         }),
       },
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_SIZE + MAX_THUMB_OFFSET + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: RADII.full,
   },

@@ -44,7 +44,7 @@ export default function Camera({
     hasFlash: false,
   });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const capture = useJob('capturePhoto', setErrorMessage);
+  const captureJob = useJob('capturePhoto', setErrorMessage);
 
   // A capture error is stale once the user has left to deal with it.
   useEffect(
@@ -65,7 +65,7 @@ export default function Camera({
   });
 
   function takePhoto(): void {
-    capture.run(async () => {
+    captureJob.run(async () => {
       setErrorMessage(null);
       const photo = await capturePhoto(
         context,
@@ -87,7 +87,7 @@ export default function Camera({
     >
       <Toolbar
         isVisible={isVisible}
-        isSaving={capture.isRunning}
+        isSaving={captureJob.isRunning}
         flashMode={hasPermission && status.hasFlash ? flashMode : null}
         position={hasPermission ? position : null}
         onFlashModeChange={setFlashMode}
@@ -100,7 +100,7 @@ export default function Camera({
             position={position}
             status={status}
             isVisible={isVisible}
-            isSaving={capture.isRunning}
+            isSaving={captureJob.isRunning}
             errorMessage={errorMessage}
             onStatusChange={setStatus}
           />
@@ -110,7 +110,7 @@ export default function Camera({
       </View>
       <CaptureControls
         isReady={hasPermission && status.state === 'ready'}
-        isSaving={capture.isRunning}
+        isSaving={captureJob.isRunning}
         onShutterPress={takePhoto}
       />
     </View>

@@ -23,7 +23,7 @@ interface GpsStatus {
 
 interface LocationWarning {
   message: string;
-  remedy: 'requestAccess' | 'openSettings' | null;
+  actionName: 'requestAccess' | 'openSettings' | null;
 }
 
 export function getGpsStatus({
@@ -61,20 +61,20 @@ export function getLocationWarning({
   if (!isLocationAllowed(permission)) {
     return {
       message: 'Location is off. Photos won’t show where they were taken.',
-      remedy: permission === 'denied' ? 'openSettings' : 'requestAccess',
+      actionName: permission === 'denied' ? 'openSettings' : 'requestAccess',
     };
   }
   if (permission === 'approximate') {
     return {
       message:
         'Location is approximate. Turn on precise location for exact stamps.',
-      remedy: 'openSettings',
+      actionName: 'openSettings',
     };
   }
   if (hasWatchError && (fix === null || isFixStale(getFixAgeS(fix, nowMs)))) {
     return {
       message: 'No location signal. Check that location is switched on.',
-      remedy: null,
+      actionName: null,
     };
   }
   return null;

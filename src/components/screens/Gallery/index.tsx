@@ -26,14 +26,14 @@ export default function Gallery({
 }: ScreenProps<'Gallery'>): ReactElement {
   const context = useAppContext();
   const photos = usePhotos();
-  const sharing = usePhotoSharing();
-  const deleting = useJob('deletePhotos');
+  const shareJob = usePhotoSharing();
+  const deleteJob = useJob('deletePhotos');
   const [isDeletePromptOpen, setIsDeletePromptOpen] = useState(false);
 
   const [selection] = useState(() => createSelectionStore(false));
   const { isActive: isSelecting, photoIds, query } = useStore(selection);
   const selectedIds = Array.from(photoIds);
-  const isActionDisabled = selectedIds.length === 0 || deleting.isRunning;
+  const isActionDisabled = selectedIds.length === 0 || deleteJob.isRunning;
 
   // Android's back button leaves multi-select before it leaves the screen.
   usePreventRemove(isSelecting, () => endSelection(selection));
@@ -57,7 +57,7 @@ export default function Gallery({
   function deleteSelection(): void {
     setIsDeletePromptOpen(false);
     endSelection(selection);
-    deleting.run(() => deletePhotos(context, selectedIds));
+    deleteJob.run(() => deletePhotos(context, selectedIds));
   }
 
   const selectionLayout = {
@@ -87,7 +87,7 @@ export default function Gallery({
             icon="share-variant-outline"
             label="Share selected photos"
             isDisabled={isActionDisabled}
-            onPress={() => sharing.share(selectedIds)}
+            onPress={() => shareJob.startSharing(selectedIds)}
           />
         }
         onPress={createReport}
@@ -113,12 +113,12 @@ export default function Gallery({
         emptyState={<NoPhotosMessage />}
         onOpenPhoto={openPhoto}
       />
-      {deleting.isRunning && <LoadingView message="Deleting photos…" />}
-      {sharing.progress && (
+      {deleteJob.isRunning && <LoadingView message="Deleting photos…" />}
+      {shareJob.progress && (
         <ProgressDialog
           title={`Sharing ${formatCount(selectedIds.length, 'photo')}`}
-          progress={sharing.progress}
-          onCancel={sharing.cancel}
+          progress={shareJob.progress}
+          onCancel={shareJob.cancel}
         />
       )}
       {isDeletePromptOpen && (

@@ -40,7 +40,7 @@ export default function LogoEditor({
   const context = useAppContext();
   const hasSavedLogo = useSettings().logoUri !== null;
   const draft = useLogoDraft();
-  const saving = useJob('saveLogo');
+  const saveJob = useJob('saveLogo');
   const discardGuard = useDiscardGuard(draft.isChanged);
   const [isRemovePromptOpen, setIsRemovePromptOpen] = useState(false);
 
@@ -52,7 +52,7 @@ export default function LogoEditor({
 
   function commitChange(change: () => Promise<void>): void {
     setIsRemovePromptOpen(false);
-    saving.run(async () => {
+    saveJob.run(async () => {
       await change();
       discardGuard.allowRemoval();
       goBack();
@@ -70,7 +70,7 @@ export default function LogoEditor({
     ) : (
       <Button
         label="Use this logo"
-        isBusy={saving.isRunning}
+        isBusy={saveJob.isRunning}
         isDisabled={isProcessing}
         onPress={
           draft.isChanged

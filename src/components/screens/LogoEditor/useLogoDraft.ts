@@ -35,7 +35,7 @@ export function useLogoDraft(): LogoDraft {
     savedSettings.logoSourceUri !== null,
   );
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const importing = useJob('importLogo', setErrorMessage);
+  const importJob = useJob('importLogo', setErrorMessage);
 
   useEffect(() => {
     loadLogoSource(context)
@@ -64,7 +64,7 @@ export function useLogoDraft(): LogoDraft {
   }
 
   function chooseFile(): void {
-    importing.run(async () => {
+    importJob.run(async () => {
       const logo = await importLogo(context, startProcessing).finally(() =>
         setIsProcessing(false),
       );

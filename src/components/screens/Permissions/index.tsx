@@ -14,10 +14,10 @@ export default function Permissions({
   navigation,
 }: ScreenProps<'Permissions'>): ReactElement {
   const { services, stores } = useAppContext();
-  const saving = useJob('saveSettings');
+  const saveJob = useJob('saveSettings');
 
   function finishOnboarding(routeNames: ('Camera' | 'Settings')[]): void {
-    saving.run(() => stores.settings.update({ onboarded: true }));
+    saveJob.run(() => stores.settings.update({ onboarded: true }));
     navigation.reset({
       index: routeNames.length - 1,
       routes: routeNames.map(name => ({ name })),

@@ -4,24 +4,24 @@ import { restampPhoto } from 'src/operations/photos/restampPhoto';
 export interface StampJobs {
   /** True during Re-stamp, and while Share updates an outdated stamp. */
   isRestamping: boolean;
-  restamp(): void;
-  share(): void;
+  startRestamping(): void;
+  startSharing(): void;
 }
 
 export function useStampJobs(photoId: string): StampJobs {
   const context = useAppContext();
   const showToast = useToast();
-  const restamping = useJob('restampPhotos');
-  const sharing = usePhotoSharing();
+  const restampJob = useJob('restampPhotos');
+  const shareJob = usePhotoSharing();
 
   return {
     isRestamping:
-      restamping.isRunning || sharing.progress?.phase === 'restamping',
-    restamp: () =>
-      restamping.run(async () => {
+      restampJob.isRunning || shareJob.progress?.phase === 'restamping',
+    startRestamping: () =>
+      restampJob.run(async () => {
         await restampPhoto(context, photoId);
         showToast('Stamp updated.');
       }),
-    share: () => sharing.share([photoId]),
+    startSharing: () => shareJob.startSharing([photoId]),
   };
 }

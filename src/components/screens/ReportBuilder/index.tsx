@@ -53,7 +53,7 @@ export default function ReportBuilder({
 
   function generateReport(values: ReportFormValues): void {
     setErrorMessage(null);
-    generation.generate(
+    generation.startGeneration(
       { ...values, id: reportId, site: values.site || null },
       () => {
         discardGuard.allowRemoval();

@@ -15,7 +15,7 @@ export default function ReportPreview({
 }: ScreenProps<'ReportPreview'>): ReactElement {
   const colors = useColors();
   const report = useReport(route.params.reportId);
-  const { job, generate } = useReportGeneration(route.params.reportId);
+  const { job, startGeneration } = useReportGeneration(route.params.reportId);
   const pdfUri = useDisplayUri(report?.pdfUri);
 
   const isDeleted = report === undefined;
@@ -32,7 +32,7 @@ export default function ReportPreview({
   const regenerateAction = {
     label: 'Regenerate',
     isDisabled: job !== undefined || report.photoIds.length === 0,
-    onPress: () => generate(report),
+    onPress: () => startGeneration(report),
   };
 
   return (

@@ -1,18 +1,18 @@
 import type { Tone } from 'src/theme';
 import type { Report } from 'src/types';
 
-export interface ReportProblem {
+export interface ReportWarning {
   tone: Tone;
   label: string;
   description: string;
 }
 
 /** Returns why the PDF of a report with no running job is absent or outdated, or null when it is current. */
-export function getReportProblem({
+export function getReportWarning({
   state,
   photoIds,
   pdfUri,
-}: Report): ReportProblem | null {
+}: Report): ReportWarning | null {
   const hasPdf = pdfUri !== null;
   if (state === 'ready') {
     return null;

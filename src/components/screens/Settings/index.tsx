@@ -26,7 +26,7 @@ export default function Settings({
 }: ScreenProps<'Settings'>): ReactElement {
   const goBack = useGoBack();
   const { settings } = useAppContext().stores;
-  const saving = useJob('saveSettings');
+  const saveJob = useJob('saveSettings');
   const { control, formState, getValues, handleSubmit, setFocus } =
     useForm<SettingsFormValues>({
       defaultValues: pickFormValues(settings.get()),
@@ -36,7 +36,7 @@ export default function Settings({
   const discardGuard = useDiscardGuard(formState.isDirty);
 
   function saveSettings(values: SettingsFormValues): void {
-    saving.run(() => {
+    saveJob.run(() => {
       settings.update(values);
       discardGuard.allowRemoval();
       goBack();

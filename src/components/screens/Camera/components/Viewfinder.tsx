@@ -8,7 +8,7 @@ import LiveStamp from './LiveStamp';
 import ShutterFlash from './ShutterFlash';
 import ViewfinderWarnings from './ViewfinderWarnings';
 
-const CAMERA_PROBLEMS: Partial<
+const STATE_MESSAGES: Partial<
   Record<CameraStatus['state'], { title: string; message: string }>
 > = {
   unavailable: {
@@ -48,7 +48,7 @@ export default function Viewfinder({
   const { CameraPreview } = useAppContext().services.views;
   const [rotation, setRotation] = useState<UiRotation>(0);
   const [retryCount, setRetryCount] = useState(0);
-  const problem = CAMERA_PROBLEMS[status.state];
+  const stateMessage = STATE_MESSAGES[status.state];
 
   return (
     <>
@@ -60,9 +60,13 @@ export default function Viewfinder({
         onRotationChange={setRotation}
         style={StyleSheet.absoluteFill}
       />
-      {problem ? (
-        <View style={styles.problem}>
-          <MessageView icon="camera-off-outline" tone="warning" {...problem}>
+      {stateMessage ? (
+        <View style={styles.stateMessage}>
+          <MessageView
+            icon="camera-off-outline"
+            tone="warning"
+            {...stateMessage}
+          >
             <Button
               label="Try again"
               icon="refresh"
@@ -92,5 +96,5 @@ export default function Viewfinder({
 }
 
 const styles = StyleSheet.create({
-  problem: { flex: 1, backgroundColor: DARK_COLORS.surface },
+  stateMessage: { flex: 1, backgroundColor: DARK_COLORS.surface },
 });

@@ -76,7 +76,7 @@ export default function ViewfinderWarnings({
   const { requestAccess, openSettings } = usePermissions();
   const { showLogo, logoAspectRatio } = useSettings();
   const warning = getLocationWarning(useLocationSnapshot(isVisible));
-  const remedyActions = {
+  const actionsByName = {
     requestAccess: {
       label: 'Allow location',
       onPress: () => requestAccess('location'),
@@ -103,7 +103,7 @@ export default function ViewfinderWarnings({
           tone="warning"
           icon="map-marker-off-outline"
           message={warning.message}
-          action={warning.remedy && remedyActions[warning.remedy]}
+          action={warning.actionName && actionsByName[warning.actionName]}
         />
       )}
     </View>

@@ -18,7 +18,7 @@ export default function GalleryBanners({
 }: GalleryBannersProps): ReactElement {
   const context = useAppContext();
   const showToast = useToast();
-  const restamping = useJob('restampPhotos');
+  const restampJob = useJob('restampPhotos');
   const outdatedIds = useMemo(
     () => photos.filter(isStampOutdated).map(photo => photo.id),
     [photos],
@@ -26,7 +26,7 @@ export default function GalleryBanners({
   const unreadableCount = context.stores.photos.unreadableIds.size;
 
   function restampAll(): void {
-    restamping.run(async options => {
+    restampJob.run(async options => {
       const { restampedCount, failedCount } = await restampOutdatedPhotos(
         context,
         outdatedIds,
@@ -64,11 +64,11 @@ export default function GalleryBanners({
           />
         </View>
       )}
-      {restamping.progress && (
+      {restampJob.progress && (
         <ProgressDialog
           title="Re-stamping photos"
-          progress={restamping.progress}
-          onCancel={restamping.cancel}
+          progress={restampJob.progress}
+          onCancel={restampJob.cancel}
         />
       )}
     </>

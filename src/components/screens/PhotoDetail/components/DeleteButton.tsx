@@ -17,12 +17,12 @@ export default function DeleteButton({
 }: DeleteButtonProps): ReactElement {
   const context = useAppContext();
   const goBack = useGoBack();
-  const deleting = useJob('deletePhotos');
+  const deleteJob = useJob('deletePhotos');
   const [isPromptOpen, setIsPromptOpen] = useState(false);
 
   function deletePhoto(): void {
     setIsPromptOpen(false);
-    deleting.run(async () => {
+    deleteJob.run(async () => {
       await deletePhotos(context, [photoId]);
       goBack();
     });
@@ -33,7 +33,7 @@ export default function DeleteButton({
       <RoundButton
         icon="trash-can-outline"
         label="Delete photo"
-        isDisabled={deleting.isRunning}
+        isDisabled={deleteJob.isRunning}
         onPress={() => setIsPromptOpen(true)}
       />
       {isPromptOpen && (

@@ -25,7 +25,7 @@ export default function PhotoActions({
             variant="outlined"
             icon="share-variant-outline"
             label="Share"
-            onPress={jobs.share}
+            onPress={jobs.startSharing}
           />
         )
       }
@@ -34,7 +34,7 @@ export default function PhotoActions({
         variant="outlined"
         label="Re-stamp"
         isDisabled={jobs.isRestamping}
-        onPress={jobs.restamp}
+        onPress={jobs.startRestamping}
       />
       {isNewCapture ? (
         <Button label="Next photo" onPress={goBack} />
@@ -42,7 +42,7 @@ export default function PhotoActions({
         <Button
           label="Share"
           icon="share-variant-outline"
-          onPress={jobs.share}
+          onPress={jobs.startSharing}
         />
       )}
     </ButtonRow>

@@ -36,7 +36,7 @@ export default function PhotoContent({
 }: PhotoContentProps): ReactElement {
   const context = useAppContext();
   const note = useNote(photo);
-  const addressRetry = useJob('retryAddress');
+  const addressRetryJob = useJob('retryAddress');
   const discardGuard = useDiscardGuard(note.errorMessage !== null);
   const { width, height } = useSafeAreaFrame();
   // A low first estimate keeps the focused note in view, so that nothing scrolls.
@@ -76,7 +76,7 @@ export default function PhotoContent({
             label: 'Re-stamp',
             accessibilityLabel: 'Re-stamp now',
             isDisabled: jobs.isRestamping,
-            onPress: jobs.restamp,
+            onPress: jobs.startRestamping,
           }}
         />
       )}
@@ -114,7 +114,7 @@ export default function PhotoContent({
           action={{
             label: 'Retry address',
             onPress: () =>
-              addressRetry.run(() => retryAddress(context, photo.id)),
+              addressRetryJob.run(() => retryAddress(context, photo.id)),
           }}
         />
       )}

@@ -54,11 +54,11 @@ export default function ZoomableImage({
     'worklet';
     const current = zoom.get();
     const scale = clamp(targetScale, 1, MAX_SCALE);
-    const growth = scale / current.scale - 1;
+    const relativeScaleChange = scale / current.scale - 1;
     return clampOffset({
       scale,
-      x: current.x - (focalX - width / 2 - current.x) * growth,
-      y: current.y - (focalY - height / 2 - current.y) * growth,
+      x: current.x - (focalX - width / 2 - current.x) * relativeScaleChange,
+      y: current.y - (focalY - height / 2 - current.y) * relativeScaleChange,
     });
   }
 

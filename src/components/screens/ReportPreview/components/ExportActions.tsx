@@ -9,7 +9,7 @@ import {
 import { useAppContext, useJob, useToast } from 'src/hooks';
 import { saveReportPdf, shareReport } from 'src/operations/reports/shareReport';
 import type { Report } from 'src/types';
-import { getReportProblem } from '../../Reports/reportStatus';
+import { getReportWarning } from '../../Reports/reportStatus';
 
 const SAVED_MESSAGES = {
   savedToDownloads: 'Saved to your Downloads folder.',
@@ -29,11 +29,11 @@ export default function ExportActions({
 }: ExportActionsProps): ReactElement {
   const context = useAppContext();
   const showToast = useToast();
-  const sharing = useJob('shareReport');
-  const saving = useJob('saveReportPdf');
+  const shareJob = useJob('shareReport');
+  const saveJob = useJob('saveReportPdf');
   /** The export that waits for the user's answer about an outdated PDF. */
   const [pendingExport, setPendingExport] = useState<ButtonAction | null>(null);
-  const problem = getReportProblem(report);
+  const warning = getReportWarning(report);
 
   async function savePdf(): Promise<void> {
     const result = await saveReportPdf(context, report.id);
@@ -48,8 +48,8 @@ export default function ExportActions({
   ): ButtonAction {
     return {
       label,
-      isDisabled: isDisabled || sharing.isRunning || saving.isRunning,
-      onPress: problem
+      isDisabled: isDisabled || shareJob.isRunning || saveJob.isRunning,
+      onPress: warning
         ? () => setPendingExport({ label, onPress: exportPdf })
         : exportPdf,
     };
@@ -66,23 +66,23 @@ export default function ExportActions({
         <Button
           variant="outlined"
           icon="tray-arrow-down"
-          {...createExportAction('Save', () => saving.run(savePdf))}
+          {...createExportAction('Save', () => saveJob.run(savePdf))}
         />
         <Button
           icon="share-variant-outline"
           {...createExportAction('Share', () =>
-            sharing.run(() => shareReport(context, report.id)),
+            shareJob.run(() => shareReport(context, report.id)),
           )}
         />
       </ButtonRow>
-      {pendingExport && problem && (
+      {pendingExport && warning && (
         <PromptDialog
           title={
             report.state === 'draft'
               ? 'This PDF is out of date'
               : 'This PDF may be out of date'
           }
-          message={problem.description}
+          message={warning.description}
           onDismiss={() => setPendingExport(null)}
         >
           <TextButton label="Cancel" onPress={() => setPendingExport(null)} />

@@ -12,7 +12,7 @@ import type { ReportJob } from 'src/store';
 import { SPACING } from 'src/theme';
 import type { Report } from 'src/types';
 import { formatCount, formatFileSize, joinParts } from 'src/utils/format';
-import { getReportProblem } from '../../Reports/reportStatus';
+import { getReportWarning } from '../../Reports/reportStatus';
 
 interface ReportSummaryProps {
   report: Report;
@@ -26,7 +26,7 @@ export default function ReportSummary({
   regenerateAction,
 }: ReportSummaryProps): ReactElement {
   const { title, pageCount, photoIds, sizeBytes, pdfUri } = report;
-  const problem = job ? null : getReportProblem(report);
+  const warning = job ? null : getReportWarning(report);
   return (
     <View style={styles.summary}>
       <View>
@@ -38,7 +38,7 @@ export default function ReportSummary({
             pageCount !== null && formatCount(pageCount, 'page'),
             report.state === 'ready' && formatCount(photoIds.length, 'photo'),
             sizeBytes !== null && formatFileSize(sizeBytes),
-            problem && problem.label,
+            warning && warning.label,
           ])}
         </Typography>
       </View>
@@ -50,10 +50,10 @@ export default function ReportSummary({
           <TextButton label="Cancel" onPress={job.cancel} />
         </View>
       )}
-      {problem && (
+      {warning && (
         <Banner
-          tone={problem.tone}
-          message={problem.description}
+          tone={warning.tone}
+          message={warning.description}
           action={pdfUri === null ? undefined : regenerateAction}
         />
       )}

@@ -18,7 +18,7 @@ import { getReportTime } from 'src/operations/reports/getReportTime';
 import { RADII, SPACING, useColors } from 'src/theme';
 import type { Report } from 'src/types';
 import { formatCount, formatDate, joinParts } from 'src/utils/format';
-import { getReportProblem } from '../reportStatus';
+import { getReportWarning } from '../reportStatus';
 import ReportMenu from './ReportMenu';
 
 interface ReportCardProps {
@@ -31,7 +31,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactElement {
   const navigation = useNavigation();
   const coverUri = useDisplayUri(usePhoto(report.photoIds[0])?.thumbnailUri);
   const { job } = useReportGeneration(report.id);
-  const problem = job ? null : getReportProblem(report);
+  const warning = job ? null : getReportWarning(report);
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -67,15 +67,15 @@ export default function ReportCard({ report }: ReportCardProps): ReactElement {
             ])}
           </Typography>
           {job && <JobProgressBar progress={job.progress} />}
-          {problem && (
+          {warning && (
             <View
               style={[
                 styles.badge,
-                { backgroundColor: colors[`${problem.tone}Container`] },
+                { backgroundColor: colors[`${warning.tone}Container`] },
               ]}
             >
-              <Typography variant="caption" weight={500} color={problem.tone}>
-                {problem.label}
+              <Typography variant="caption" weight={500} color={warning.tone}>
+                {warning.label}
               </Typography>
             </View>
           )}

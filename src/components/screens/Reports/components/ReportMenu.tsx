@@ -18,8 +18,8 @@ interface ReportMenuProps {
 export default function ReportMenu({ report }: ReportMenuProps): ReactElement {
   const context = useAppContext();
   const navigation = useNavigation();
-  const { job, generate } = useReportGeneration(report.id);
-  const deleting = useJob('deleteReport');
+  const { job, startGeneration } = useReportGeneration(report.id);
+  const deleteJob = useJob('deleteReport');
   const [openPanel, setOpenPanel] = useState<'menu' | 'deletePrompt' | null>(
     null,
   );
@@ -33,7 +33,7 @@ export default function ReportMenu({ report }: ReportMenuProps): ReactElement {
           label: 'Regenerate',
           icon: 'refresh',
           isDisabled: !hasPhotos,
-          onPress: () => generate(report),
+          onPress: () => startGeneration(report),
         },
     {
       label: 'Edit',
@@ -56,7 +56,7 @@ export default function ReportMenu({ report }: ReportMenuProps): ReactElement {
 
   function confirmDeletion(): void {
     closePanel();
-    deleting.run(() => deleteReport(context, report.id));
+    deleteJob.run(() => deleteReport(context, report.id));
   }
 
   return (

@@ -10,15 +10,15 @@ import { describeNetworkUse } from 'src/domain/privacyText';
 import { useAppContext } from 'src/hooks';
 import { SPACING } from 'src/theme';
 
-interface DataFactProps {
+interface DataNoticeProps {
   icon: IconName;
   title: string;
   text: string;
 }
 
-function DataFact({ icon, title, text }: DataFactProps): ReactElement {
+function DataNotice({ icon, title, text }: DataNoticeProps): ReactElement {
   return (
-    <View style={styles.fact}>
+    <View style={styles.notice}>
       <IconTile icon={icon} tone="primary" />
       <View style={styles.text}>
         <Typography variant="bodySmall" weight={500}>
@@ -37,12 +37,12 @@ export default function DataCard(): ReactElement {
   return (
     <>
       <Card>
-        <DataFact
+        <DataNotice
           icon="cellphone-lock"
           title="Everything lives on this phone"
           text="Nothing is uploaded or backed up. Removing the app removes your photos and reports, so share the ones you need to keep."
         />
-        <DataFact
+        <DataNotice
           icon="map-marker-outline"
           title="Street addresses"
           text={describeNetworkUse(geocoder !== null)}
@@ -56,6 +56,6 @@ export default function DataCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: SPACING.md },
+  notice: { flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1 },
 });
