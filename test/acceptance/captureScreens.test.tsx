@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createLogoPng, decodeImage } from '../support/images';
+import { readStoredFile } from '../support/disk';
+import { decodeImage } from '../support/imageInspection';
+import { createLogoPng } from '../support/logoImages';
 import {
   applyChange,
   getControl,
@@ -9,7 +11,6 @@ import {
 } from '../support/renderApp';
 import { createScreenContext } from '../support/screenContext';
 import { getGridCellLabels, getStampedLines } from '../support/screenQueries';
-import { readStoredFile } from '../support/testContext';
 
 let context;
 

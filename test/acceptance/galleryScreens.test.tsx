@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { readStoredFile } from '../support/disk';
 import {
   getControl,
   queryHeading,
   renderApp,
   tapControls,
 } from '../support/renderApp';
+import { generateTestReport } from '../support/reports';
 import { addPhotos, createScreenContext } from '../support/screenContext';
-import { generateTestReport, readStoredFile } from '../support/testContext';
 
 let context;
 

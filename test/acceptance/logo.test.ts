@@ -1,36 +1,28 @@
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { getPhoto } from 'src/operations/photos/updatePhoto';
-import { createLogoPng, createSolidJpeg, decodeImage } from '../support/images';
+import { readStoredFile } from '../support/disk';
+import { decodeImage, findColorBounds } from '../support/imageInspection';
+import { createSolidJpeg } from '../support/images';
 import {
   BLACK,
   BLUE,
+  createLogoPng,
   createPng,
   drawBackground,
   drawWordmark,
-  findColorBounds,
   RED,
   WHITE,
 } from '../support/logoImages';
-import { readPdf } from '../support/pdf';
-import {
-  createTestContext,
-  generateTestReport,
-  readStoredFile,
-  setLogo,
-} from '../support/testContext';
+import { setLogo } from '../support/logos';
+import { POINTS_PER_MM, readPdf } from '../support/pdf';
+import { generateTestReport } from '../support/reports';
+import { createTestContext } from '../support/testContext';
 
 /** In a 600 × 800 photo, the logo ends above this row and the band starts below it. */
 const LOGO_AREA_HEIGHT = 200;
-const MM_PER_POINT = 25.4 / 72;
 
 let context;
-
-/** Waits for the stamp, which is drawn after the capture resolves. */
-async function captureStampedPhoto() {
-  const { id } = await capturePhoto(context);
-  return context.photoQueue.enqueue(async () => getPhoto(context, id));
-}
 
 function readStampedFile({ id }) {
   return readStoredFile(context, getPhoto(context, id).stampedUri);
@@ -56,7 +48,7 @@ describe('a profile with a name, a company and a logo', () => {
 
   beforeEach(async () => {
     await setLogo(context, await createLogoPng(BLUE));
-    photo = await captureStampedPhoto();
+    photo = await capturePhoto(context);
   });
 
   it('stamps the name and the company', () => {
@@ -87,7 +79,7 @@ describe('a profile with a name, a company and a logo', () => {
   it('stamps a new photo with the new company', async () => {
     context.stores.settings.update({ companyName: 'Southspan' });
 
-    const { stampedLines } = await captureStampedPhoto();
+    const { stampedLines } = await capturePhoto(context);
 
     expect(stampedLines).toContainEqual({
       kind: 'identity',
@@ -107,7 +99,7 @@ describe('a profile with a name, a company and a logo', () => {
   it('stamps no logo when its switch is off', async () => {
     context.stores.settings.update({ showLogo: false });
 
-    expect(await findLogoBounds(await captureStampedPhoto(), BLUE)).toBeNull();
+    expect(await findLogoBounds(await capturePhoto(context), BLUE)).toBeNull();
   });
 });
 
@@ -124,7 +116,7 @@ describe('on a 600 × 800 photo', () => {
         await createPng(width, height, drawBackground(BLACK)),
       );
 
-      expect(await findLogoBounds(await captureStampedPhoto(), BLACK)).toEqual(
+      expect(await findLogoBounds(await capturePhoto(context), BLACK)).toEqual(
         expected,
       );
     },
@@ -137,7 +129,7 @@ describe('on a 600 × 800 photo', () => {
       'none',
     );
 
-    expect(await findLogoBounds(await captureStampedPhoto(), BLACK)).toEqual({
+    expect(await findLogoBounds(await capturePhoto(context), BLACK)).toEqual({
       x: 492,
       y: 18,
       width: 90,
@@ -158,7 +150,7 @@ describe('on a 600 × 800 photo', () => {
     );
 
     const image = await decodeImage(
-      readStampedFile(await captureStampedPhoto()),
+      readStampedFile(await capturePhoto(context)),
     );
 
     const [letterLevel] = image.getPixel(537, 33);
@@ -197,7 +189,7 @@ describe('in a report', () => {
 
       const sizesMm = pages.map(({ images: [{ rect }] }) =>
         [rect.width, rect.height].map(length =>
-          Math.round(length * MM_PER_POINT),
+          Math.round(length / POINTS_PER_MM),
         ),
       );
       expect(sizesMm).toEqual([expectedMm, expectedMm]);

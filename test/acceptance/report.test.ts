@@ -5,13 +5,10 @@ import { generateReport } from 'src/operations/reports/generateReport';
 import { shareReport } from 'src/operations/reports/shareReport';
 import { getReport } from 'src/operations/reports/updateReport';
 import { SAMPLE_POSITION } from '../../dev/fakes/location';
+import { readStoredFile } from '../support/disk';
 import { printPages, readReportPdf } from '../support/pdfReports';
-import {
-  createTestContext,
-  generateTestReport,
-  getSharedFiles,
-  readStoredFile,
-} from '../support/testContext';
+import { generateTestReport } from '../support/reports';
+import { createTestContext, getSharedFiles } from '../support/testContext';
 
 async function captureWithNote(context, note, lat = SAMPLE_POSITION.lat) {
   context.services.location.position = { ...SAMPLE_POSITION, lat };

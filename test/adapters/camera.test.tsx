@@ -1,7 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createCamera } from 'src/adapters/camera';
 import type { CameraPreviewProps } from 'src/types';
-import { createDeferred, flushPromises, setPlatform } from './support';
+import { createDeferred } from '../support/deferred';
+import { flushPromises, setPlatform } from './support';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),

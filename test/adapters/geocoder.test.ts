@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { createGeocoder } from 'src/adapters/geocoder';
 import { getGeocoderUrl } from 'src/config/env';
-import { createDeferred } from './support';
+import { createDeferred } from '../support/deferred';
 
 jest.mock('src/config/env');
 jest.mock('axios', () => ({ get: jest.fn() }));

@@ -2,7 +2,8 @@ import { createSystemClock } from 'src/adapters/clock';
 import { createGraphics } from 'src/adapters/graphics';
 import { MissingFileError } from 'src/types';
 import type { FileSystem } from 'src/types';
-import { createDeferred, flushPromises } from './support';
+import { createDeferred } from '../support/deferred';
+import { flushPromises } from './support';
 
 jest.mock('@shopify/react-native-skia', () => ({
   Skia: { Data: { fromURI: jest.fn(async uri => ({ uri })) } },

@@ -1,5 +1,5 @@
 import { createImagePicker } from 'src/adapters/imagePicker';
-import { createDeferred } from './support';
+import { createDeferred } from '../support/deferred';
 
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),

@@ -1,12 +1,8 @@
 import { createSystemClock } from 'src/adapters/clock';
 import { createPdfWriter } from 'src/adapters/pdfWriter';
 import type { FileSystem } from 'src/types';
-import {
-  createDeferred,
-  createNativeError,
-  flushPromises,
-  setPlatform,
-} from './support';
+import { createDeferred } from '../support/deferred';
+import { createNativeError, flushPromises, setPlatform } from './support';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));

@@ -1,5 +1,6 @@
 import { createPermissions } from 'src/adapters/permissions';
-import { createDeferred, flushPromises, setPlatform } from './support';
+import { createDeferred } from '../support/deferred';
+import { flushPromises, setPlatform } from './support';
 
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),

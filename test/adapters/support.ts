@@ -12,14 +12,6 @@ export function createNativeError(code: string, message: string): Error {
   return Object.assign(new Error(message), { code });
 }
 
-export function createDeferred<Value>() {
-  let resolve!: (value: Value) => void;
-  const promise = new Promise<Value>(resolvePromise => {
-    resolve = resolvePromise;
-  });
-  return { promise, resolve };
-}
-
 export function flushPromises(): Promise<void> {
   return new Promise(jest.requireActual('timers').setImmediate);
 }

@@ -1,6 +1,7 @@
 import { createSystemClock } from 'src/adapters/clock';
 import { enforceTimeout } from 'src/adapters/timeout';
-import { createDeferred, flushPromises } from './support';
+import { createDeferred } from '../support/deferred';
+import { flushPromises } from './support';
 
 const onLateResult = jest.fn();
 const OPTIONS = {

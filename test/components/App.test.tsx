@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAppContext } from 'src/operations/appContext';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   applyChange,
   getControl,
@@ -7,12 +8,8 @@ import {
   renderApp,
   tapControls,
 } from '../support/renderApp';
-import {
-  addPhoto,
-  createScreenContext,
-  suspendCalls,
-} from '../support/screenContext';
-import { generateTestReport } from '../support/testContext';
+import { generateTestReport } from '../support/reports';
+import { addPhoto, createScreenContext } from '../support/screenContext';
 
 let context;
 
@@ -22,14 +19,17 @@ beforeEach(async () => {
 
 describe('the launch screen', () => {
   let hideLaunchScreen;
-  let resumeCalls;
+  let resumeCall;
 
   beforeEach(async () => {
     hideLaunchScreen = jest.spyOn(
       context.services.systemUi,
       'hideLaunchScreen',
     );
-    resumeCalls = suspendCalls(context.services.permissions, 'checkStatuses');
+    resumeCall = pauseNextCall(
+      context.services.permissions,
+      'checkStatuses',
+    ).resumeCall;
     await renderApp(context);
   });
 
@@ -39,7 +39,7 @@ describe('the launch screen', () => {
   });
 
   it('is replaced by the Camera after the start-up work', async () => {
-    await applyChange(resumeCalls);
+    await applyChange(resumeCall);
 
     expect(getControl('Take photo')).toBeOnTheScreen();
     expect(hideLaunchScreen).toHaveBeenCalledTimes(1);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   applyChange,
   doubleTapControl,
@@ -9,7 +10,7 @@ import {
   setForeground,
   tapControls,
 } from '../support/renderApp';
-import { createScreenContext, suspendCalls } from '../support/screenContext';
+import { createScreenContext } from '../support/screenContext';
 
 let context;
 let camera;
@@ -30,7 +31,7 @@ describe('the shutter', () => {
 
   it('is disabled while the photo is saved', async () => {
     await renderApp(context);
-    suspendCalls(camera, 'readFrame');
+    pauseNextCall(camera, 'readFrame');
 
     await tapControls('Take photo');
 

@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { SAMPLE_POSITION } from '../../dev/fakes/location';
-import { createLogoPng } from '../support/images';
-import { createPng, drawWordmark } from '../support/logoImages';
+import { createLogoPng, createPng, drawWordmark } from '../support/logoImages';
+import { setLogo } from '../support/logos';
 import {
   advanceTime,
   applyChange,
@@ -11,7 +11,6 @@ import {
 } from '../support/renderApp';
 import { createScreenContext } from '../support/screenContext';
 import { getOverlayLines, getStampedLines } from '../support/screenQueries';
-import { setLogo } from '../support/testContext';
 
 let context;
 

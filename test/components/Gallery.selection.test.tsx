@@ -12,7 +12,7 @@ import {
   addPhoto,
   addPhotos,
   createScreenContext,
-  fillGallery,
+  setPhotoCopies,
 } from '../support/screenContext';
 import { getGridCellLabels } from '../support/screenQueries';
 import { getSharedFiles } from '../support/testContext';
@@ -113,7 +113,7 @@ describe('after a long press', () => {
 
 describe('with many photos', () => {
   async function startSelecting(photoCount) {
-    await fillGallery(context, photoCount);
+    await setPhotoCopies(context, photoCount);
     await renderApp(context);
     await tapControls('Gallery', 'Select');
   }

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
+import { removeStoredFile } from '../support/disk';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   applyChange,
   doubleTapControl,
@@ -10,11 +12,7 @@ import {
   tapControls,
   typeText,
 } from '../support/renderApp';
-import {
-  addPhoto,
-  createScreenContext,
-  suspendCalls,
-} from '../support/screenContext';
+import { addPhoto, createScreenContext } from '../support/screenContext';
 import { getGridCellLabels, getTexts } from '../support/screenQueries';
 
 const SEARCH_LABEL = 'Search notes and addresses';
@@ -137,7 +135,7 @@ describe('Re-stamp all', () => {
   });
 
   it('shows its progress', async () => {
-    suspendCalls(context.services.graphics, 'loadImageData');
+    pauseNextCall(context.services.graphics, 'loadImageData');
 
     await tapControls('Re-stamp all');
 
@@ -145,19 +143,19 @@ describe('Re-stamp all', () => {
   });
 
   it('stops after the current photo on Cancel', async () => {
-    const resumeCalls = suspendCalls(
+    const { resumeCall } = pauseNextCall(
       context.services.graphics,
       'loadImageData',
     );
 
     await tapControls('Re-stamp all', 'Cancel');
-    await applyChange(resumeCalls);
+    await applyChange(resumeCall);
 
     expect(getStampVersions()).toEqual([3, 2, 2]);
   });
 
   it('counts the photos that failed', async () => {
-    context.services.disk.files.delete(`/documents/${photos[0].originalUri}`);
+    removeStoredFile(context, photos[0].originalUri);
 
     await tapControls('Re-stamp all');
 

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createLogoPng } from '../support/images';
-import { createPng, drawWordmark } from '../support/logoImages';
+import { listFilePaths } from '../support/disk';
+import { createLogoPng, createPng, drawWordmark } from '../support/logoImages';
+import { setLogo } from '../support/logos';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   getControl,
   queryControl,
   renderApp,
   tapControls,
 } from '../support/renderApp';
-import { createScreenContext, suspendCalls } from '../support/screenContext';
-import { setLogo } from '../support/testContext';
+import { createScreenContext } from '../support/screenContext';
 
 let context;
 
@@ -29,7 +30,7 @@ function getPreviewUri() {
 function getStoredState() {
   return {
     settings: context.stores.settings.get(),
-    paths: Array.from(context.services.disk.files.keys()),
+    paths: listFilePaths(context),
   };
 }
 
@@ -45,7 +46,7 @@ describe('without a logo', () => {
   });
 
   it('shows that a chosen file is being processed', async () => {
-    suspendCalls(context.services.graphics, 'loadImageData');
+    pauseNextCall(context.services.graphics, 'loadImageData');
 
     await chooseLogo(await createLogoPng());
 

@@ -7,7 +7,7 @@ import {
 } from '../support/renderApp';
 import { createScreenContext } from '../support/screenContext';
 
-async function openFirstRun(promptResults = {}, serviceChanges = {}) {
+async function renderOnboarding(promptResults = {}, serviceChanges = {}) {
   const context = await createScreenContext(
     { onboarded: false },
     serviceChanges,
@@ -23,7 +23,7 @@ it.each([
   ['Allow camera', { camera: 'granted', location: 'undetermined' }],
   ['Allow location', { camera: 'undetermined', location: 'granted' }],
 ])('requests one permission on "%s"', async (buttonName, expectedStatuses) => {
-  const { services } = await openFirstRun();
+  const { services } = await renderOnboarding();
 
   await tapControls(buttonName);
 
@@ -40,7 +40,7 @@ it.each([
   ],
   ['location', 'approximate', /^Approximate only/],
 ])('explains the effect when %s is %s', async (name, status, expectedText) => {
-  await openFirstRun({ [name]: status });
+  await renderOnboarding({ [name]: status });
 
   await tapControls(`Allow ${name}`);
 
@@ -48,7 +48,7 @@ it.each([
 });
 
 it('opens the system settings after a refusal', async () => {
-  const { services } = await openFirstRun({ camera: 'denied' });
+  const { services } = await renderOnboarding({ camera: 'denied' });
 
   await tapControls('Allow camera', 'Open settings');
 
@@ -56,7 +56,7 @@ it('opens the system settings after a refusal', async () => {
 });
 
 it('says so when asking again shows no prompt', async () => {
-  await openFirstRun({ camera: 'denied' });
+  await renderOnboarding({ camera: 'denied' });
 
   await tapControls('Allow camera', 'Ask again for camera');
 
@@ -64,7 +64,7 @@ it('says so when asking again shows no prompt', async () => {
 });
 
 it('checks the permissions again on return to the app', async () => {
-  const context = await openFirstRun({ camera: 'denied' });
+  const context = await renderOnboarding({ camera: 'denied' });
   await tapControls('Allow camera');
 
   await setForeground(context, false);
@@ -80,14 +80,14 @@ it.each([
 ])(
   'explains the network use of a build with %s',
   async (_build, serviceChanges, expectedText) => {
-    await openFirstRun({}, serviceChanges);
+    await renderOnboarding({}, serviceChanges);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
 
 it('continues through the profile to the Camera', async () => {
-  await openFirstRun();
+  await renderOnboarding();
 
   await tapControls('Allow camera', 'Add name and logo', 'Save');
 
@@ -95,7 +95,7 @@ it('continues through the profile to the Camera', async () => {
 });
 
 it('starts at the Camera on the next launch', async () => {
-  const context = await openFirstRun();
+  const context = await renderOnboarding();
   await tapControls('Go to camera');
 
   screen.unmount();

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
+import { readStoredFile } from '../support/disk';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   advanceTime,
   fireViewEvent,
@@ -9,16 +11,9 @@ import {
   renderApp,
   tapControls,
 } from '../support/renderApp';
-import {
-  addPhoto,
-  createScreenContext,
-  suspendCalls,
-} from '../support/screenContext';
-import {
-  generateTestReport,
-  getSharedFiles,
-  readStoredFile,
-} from '../support/testContext';
+import { generateTestReport } from '../support/reports';
+import { addPhoto, createScreenContext } from '../support/screenContext';
+import { getSharedFiles } from '../support/testContext';
 
 let context;
 
@@ -99,7 +94,7 @@ describe('with an outdated stamp', () => {
   });
 
   it('shows that Re-stamp is running', async () => {
-    suspendCalls(context.services.graphics, 'loadImageData');
+    pauseNextCall(context.services.graphics, 'loadImageData');
 
     await tapControls('Re-stamp now');
 

@@ -4,12 +4,12 @@ import {
   renderApp,
   tapControls,
 } from '../support/renderApp';
-import { createScreenContext, fillGallery } from '../support/screenContext';
+import { createScreenContext, setPhotoCopies } from '../support/screenContext';
 import { getReportRowLabels } from '../support/screenQueries';
 
 async function openPicker(photoCount) {
   const context = await createScreenContext();
-  await fillGallery(context, photoCount);
+  await setPhotoCopies(context, photoCount);
   await renderApp(context);
   await tapControls('Reports', 'New report');
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   applyChange,
   doubleTapControl,
@@ -9,11 +10,7 @@ import {
   tapControls,
   typeText,
 } from '../support/renderApp';
-import {
-  addPhotos,
-  createScreenContext,
-  suspendCalls,
-} from '../support/screenContext';
+import { addPhotos, createScreenContext } from '../support/screenContext';
 
 let context;
 let photos;
@@ -80,7 +77,7 @@ it.each([
   ['Preparing photo 1 of 2', 'imageResizer', 'resizeImage'],
   ['Writing the PDF…', 'pdfWriter', 'printPdf'],
 ])('shows the progress "%s"', async (expectedText, serviceName, methodName) => {
-  suspendCalls(context.services[serviceName], methodName);
+  pauseNextCall(context.services[serviceName], methodName);
 
   await tapControls('Generate');
 
@@ -98,10 +95,10 @@ it('says that an outdated stamp was drawn first', async () => {
 });
 
 it('keeps the form and saves no report on Cancel', async () => {
-  const resumeCalls = suspendCalls(pdfWriter, 'printPdf');
+  const { resumeCall } = pauseNextCall(pdfWriter, 'printPdf');
 
   await tapControls('Generate', 'Cancel');
-  await applyChange(resumeCalls);
+  await applyChange(resumeCall);
 
   expect(getInput('Title')).toHaveDisplayValue(/Site A/);
   expect(getReports()).toEqual([]);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { saveNote } from 'src/operations/photos/updatePhoto';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   fireViewEvent,
   getControl,
@@ -8,12 +9,9 @@ import {
   renderApp,
   tapControls,
 } from '../support/renderApp';
-import {
-  addPhotos,
-  createScreenContext,
-  suspendCalls,
-} from '../support/screenContext';
-import { generateTestReport, getSharedFiles } from '../support/testContext';
+import { generateTestReport } from '../support/reports';
+import { addPhotos, createScreenContext } from '../support/screenContext';
+import { getSharedFiles } from '../support/testContext';
 
 let context;
 let report;
@@ -145,7 +143,7 @@ describe('with an outdated PDF', () => {
 
   it('does not reload the viewer while Regenerate reports progress', async () => {
     const { PdfViewer } = context.services.views;
-    suspendCalls(context.services.pdfWriter, 'printPdf');
+    pauseNextCall(context.services.pdfWriter, 'printPdf');
     PdfViewer.mockClear();
 
     await tapControls('Regenerate');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
+import { pauseNextCall } from '../support/pausedCalls';
 import {
   advanceTime,
   applyChange,
@@ -10,13 +11,9 @@ import {
   tapControls,
   typeText,
 } from '../support/renderApp';
-import {
-  addPhotos,
-  createScreenContext,
-  suspendCalls,
-} from '../support/screenContext';
+import { generateTestReport } from '../support/reports';
+import { addPhotos, createScreenContext } from '../support/screenContext';
 import { getReportRowLabels, getTexts } from '../support/screenQueries';
-import { generateTestReport } from '../support/testContext';
 
 let context;
 let photos;
@@ -79,12 +76,12 @@ it('marks a report whose regeneration failed', async () => {
 
 it('keeps the report as it was when a regeneration is cancelled', async () => {
   const previousReports = context.stores.reports.getAll();
-  const resumeCalls = suspendCalls(context.services.pdfWriter, 'printPdf');
+  const { resumeCall } = pauseNextCall(context.services.pdfWriter, 'printPdf');
   await openReports();
   await tapControls('Options for Site A', 'Regenerate');
 
   await tapControls('Options for Site A', 'Cancel generating');
-  await applyChange(resumeCalls);
+  await applyChange(resumeCall);
 
   expect(context.stores.reports.getAll()).toEqual(previousReports);
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createLogoPng } from '../support/images';
+import { createLogoPng } from '../support/logoImages';
 import {
   getControl,
   getInput,

@@ -4,7 +4,7 @@ import {
 } from 'src/components/screens/PhotoDetail/photoDisplay';
 import {
   ALL_SWITCHES_OFF,
-  createContent,
+  createTestStampContent,
   NO_LOCATION,
 } from '../support/stampContent';
 
@@ -12,7 +12,7 @@ function createPhoto(changes = {}, optionChanges = {}) {
   return {
     width: 3024,
     height: 4032,
-    ...createContent(changes, optionChanges),
+    ...createTestStampContent(changes, optionChanges),
   };
 }
 

@@ -1,5 +1,5 @@
 import { buildPhotoFileName, buildReportFileName } from 'src/domain/fileNames';
-import { createPhotoRecord } from '../support/pdfPhotos';
+import { createPhotoRecord } from '../support/photoRecords';
 
 describe('buildReportFileName', () => {
   const TIME = { timeMs: Date.parse('2027-01-09T03:00:00Z'), offsetMin: -300 };

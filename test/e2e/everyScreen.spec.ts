@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test } from './support';
-import { visitEveryScreen } from './support/screenTour';
+import { visitEveryScreen } from './support/visitEveryScreen';
 
 const MIN_TOUCH_TARGET = 48;
 const MAX_DARK_BRIGHTNESS = 64;

@@ -23,16 +23,16 @@ function findRow(page: Page, photoNumber: number): Locator {
   return page.locator(`[aria-label^="Photo ${photoNumber}:"]`);
 }
 
-/** Holds the first row's handle until the row lifts. Returns the pointer's x coordinate. */
-async function liftFirstRow(page: Page): Promise<number> {
+/** Presses the first row's handle until the drag starts, which enlarges the row. Returns the pointer's x coordinate. */
+async function startDraggingFirstRow(page: Page): Promise<number> {
   const handle = page.getByTestId('drag-handle').first();
   await handle.hover();
   const { x } = await getCenter(handle);
-  const restingWidth = await getWidth(findRow(page, 1));
+  const initialWidth = await getWidth(findRow(page, 1));
   await page.mouse.down();
   await expect
     .poll(() => getWidth(findRow(page, 1)))
-    .toBeGreaterThan(restingWidth);
+    .toBeGreaterThan(initialWidth);
   return x;
 }
 
@@ -47,7 +47,7 @@ test.beforeEach(({ app }) => app.open({ hasSampleData: true }));
 test('reorders report photos by dragging', async ({ page }) => {
   await openBuilderWithToday(page);
 
-  const x = await liftFirstRow(page);
+  const x = await startDraggingFirstRow(page);
   const { y } = await getCenter(findRow(page, 2));
   await page.mouse.move(x, y, { steps: 12 });
   await waitUntilAbove(findRow(page, 2), y - 30);
@@ -63,7 +63,7 @@ test('scrolls a 100-row list while a row is dragged to its end', async ({
   await openBuilderWithToday(page);
   const footer = await getCenter(createUser(page).findControl('Generate'));
 
-  const x = await liftFirstRow(page);
+  const x = await startDraggingFirstRow(page);
   await page.mouse.move(x, footer.y, { steps: 12 });
   await waitUntilAbove(findRow(page, 100), footer.y - 130);
   await page.mouse.up();

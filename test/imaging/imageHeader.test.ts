@@ -7,8 +7,8 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 const STATUSES = ['complete', 'unsupportedFormat', 'truncated', 'unreadable'];
 const COMPLETE = { status: 'complete', size: { width: 30, height: 20 } };
 
-async function createFile(encode) {
-  const image = encode(drawShapes(30, 20, drawWordmark(0, 0, 30, 20)));
+async function createFile(setFormat) {
+  const image = setFormat(drawShapes(30, 20, drawWordmark(0, 0, 30, 20)));
   return (await image.toBuffer()).toString('latin1');
 }
 
@@ -20,11 +20,11 @@ describe.each([
     'JPEG with metadata',
     image => image.withMetadata({ orientation: 6 }).jpeg(),
   ],
-])('a %s', (_name, encode) => {
+])('a %s', (_name, setFormat) => {
   let file;
 
   beforeAll(async () => {
-    file = await createFile(encode);
+    file = await createFile(setFormat);
   });
 
   it('gives its stored size', () => {
@@ -114,6 +114,6 @@ it.each([
   [true, 'a Display P3 PNG', image => image.withIccProfile('p3').png()],
   [true, 'a Display P3 JPEG', image => image.withIccProfile('p3').jpeg()],
   [true, 'a JPEG with EXIF data', image => image.withExif({}).jpeg()],
-])('hasDisplayMetadata is %s for %s', async (expected, _name, encode) => {
-  expect(hasDisplayMetadata(await createFile(encode))).toBe(expected);
+])('hasDisplayMetadata is %s for %s', async (expected, _name, setFormat) => {
+  expect(hasDisplayMetadata(await createFile(setFormat))).toBe(expected);
 });

@@ -1,8 +1,8 @@
 import { name as appName } from '../../app.json';
-import { readProjectFile } from './readProjectFile';
+import { readNormalizedText } from './readNormalizedText';
 
-const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
-const buildScript = readProjectFile('android/app/build.gradle');
+const manifest = readNormalizedText('android/app/src/main/AndroidManifest.xml');
+const buildScript = readNormalizedText('android/app/build.gradle');
 
 describe('AndroidManifest.xml', () => {
   it('requests only the camera, location and network permissions', () => {
@@ -53,7 +53,7 @@ describe('data_extraction_rules.xml', () => {
   it.each(['cloud-backup', 'device-transfer'])(
     'excludes the files directory from %s',
     tagName => {
-      const rules = readProjectFile(
+      const rules = readNormalizedText(
         'android/app/src/main/res/xml/data_extraction_rules.xml',
       );
 
@@ -80,7 +80,7 @@ describe('build.gradle', () => {
 
 describe('MainActivity.kt', () => {
   it('starts the component that app.json names', () => {
-    const source = readProjectFile(
+    const source = readNormalizedText(
       'android/app/src/main/java/app/waystamp/MainActivity.kt',
     );
 

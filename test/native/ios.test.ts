@@ -1,18 +1,21 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { name as appName } from '../../app.json';
+import { PROJECT_DIRECTORY } from '../../dev/node/projectFiles';
 import { version } from '../../package.json';
-import { PROJECT_DIRECTORY, readProjectFile } from './readProjectFile';
+import { readNormalizedText } from './readNormalizedText';
 
-const infoPlist = readProjectFile('ios/Waystamp/Info.plist');
-const xcodeProject = readProjectFile('ios/Waystamp.xcodeproj/project.pbxproj');
+const infoPlist = readNormalizedText('ios/Waystamp/Info.plist');
+const xcodeProject = readNormalizedText(
+  'ios/Waystamp.xcodeproj/project.pbxproj',
+);
 const fontFileNames = fs
   .readdirSync(path.join(PROJECT_DIRECTORY, 'assets/fonts'))
   .filter(fileName => fileName.endsWith('.ttf'));
 
 describe('Podfile', () => {
   it('links the handler of each permission that the app requests', () => {
-    expect(readProjectFile('ios/Podfile')).toContain(
+    expect(readNormalizedText('ios/Podfile')).toContain(
       "setup_permissions(['Camera', 'LocationAccuracy', 'LocationWhenInUse'])",
     );
   });
@@ -64,7 +67,7 @@ describe('Info.plist', () => {
 
 describe('PrivacyInfo.xcprivacy', () => {
   it('declares the reason for the free space check', () => {
-    expect(readProjectFile('ios/Waystamp/PrivacyInfo.xcprivacy')).toContain(
+    expect(readNormalizedText('ios/Waystamp/PrivacyInfo.xcprivacy')).toContain(
       '<string>E174.1</string>',
     );
   });
@@ -87,7 +90,7 @@ describe('project.pbxproj', () => {
 
 describe('AppDelegate.swift', () => {
   it('disables the HTTP cache', () => {
-    expect(readProjectFile('ios/Waystamp/AppDelegate.swift')).toContain(
+    expect(readNormalizedText('ios/Waystamp/AppDelegate.swift')).toContain(
       'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0,',
     );
   });
@@ -95,7 +98,7 @@ describe('AppDelegate.swift', () => {
 
 describe('SceneDelegate.swift', () => {
   it('starts the component that app.json names', () => {
-    expect(readProjectFile('ios/Waystamp/SceneDelegate.swift')).toContain(
+    expect(readNormalizedText('ios/Waystamp/SceneDelegate.swift')).toContain(
       `withModuleName: "${appName}"`,
     );
   });

@@ -1,11 +1,9 @@
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { shareReport } from 'src/operations/reports/shareReport';
-import { createLogoPng } from '../support/images';
-import {
-  createTestContext,
-  generateTestReport,
-  setLogo,
-} from '../support/testContext';
+import { createLogoPng } from '../support/logoImages';
+import { setLogo } from '../support/logos';
+import { generateTestReport } from '../support/reports';
+import { createTestContext } from '../support/testContext';
 
 it('logs no error from logo import to shared report', async () => {
   const context = await createTestContext();

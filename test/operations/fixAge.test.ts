@@ -1,11 +1,11 @@
 import { snapshotStampContent } from 'src/operations/photos/snapshotStampContent';
 import {
-  launchInField,
-  leaveAndReturn,
-  moveDevice,
+  launchWithDeviceState,
   POSITION_A,
   POSITION_B,
-} from '../support/fieldConditions';
+  setDevicePosition,
+  suspendAndResumeApp,
+} from '../support/deviceState';
 import { createFix } from '../support/stampContent';
 import { START_TIME_MS } from '../support/testContext';
 
@@ -13,7 +13,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
 
 it('stays fresh while the device stands still for 60 s', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
   await context.services.clock.advanceTime(MINUTE_MS);
 
@@ -21,7 +21,7 @@ it('stays fresh while the device stands still for 60 s', async () => {
 });
 
 it('grows after the signal is lost', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
   context.services.location.position = null;
   await context.services.clock.advanceTime(31_000);
@@ -32,7 +32,7 @@ it('grows after the signal is lost', async () => {
 it.each([HOUR_MS, -HOUR_MS])(
   'settles on 0 when live fixes are %p ms off the device clock',
   async clockSkewMs => {
-    const context = await launchInField({ location: { clockSkewMs } });
+    const context = await launchWithDeviceState({ location: { clockSkewMs } });
 
     await context.services.clock.advanceTime(1000);
 
@@ -43,7 +43,7 @@ it.each([HOUR_MS, -HOUR_MS])(
 it.each([HOUR_MS, -HOUR_MS])(
   'counts from the last live fix when fixes are %p ms off the device clock',
   async clockSkewMs => {
-    const context = await launchInField({ location: { clockSkewMs } });
+    const context = await launchWithDeviceState({ location: { clockSkewMs } });
     await context.services.clock.advanceTime(1000);
 
     context.services.location.position = null;
@@ -56,7 +56,7 @@ it.each([HOUR_MS, -HOUR_MS])(
 it('counts from the timestamp of a cached first fix', async () => {
   const cachedFix = createFix({ timestampMs: START_TIME_MS - 40 * MINUTE_MS });
 
-  const context = await launchInField({
+  const context = await launchWithDeviceState({
     location: { cachedFix, position: null },
   });
 
@@ -64,9 +64,9 @@ it('counts from the timestamp of a cached first fix', async () => {
 });
 
 it('counts from the timestamp of a second cached fix', async () => {
-  const context = await launchInField({ location: { position: null } });
+  const context = await launchWithDeviceState({ location: { position: null } });
   const watchPosition = jest.spyOn(context.services.location, 'watchPosition');
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
   const [{ onFix }] = watchPosition.mock.lastCall;
 
   onFix(createFix({ timestampMs: START_TIME_MS - 41 * MINUTE_MS }));
@@ -76,7 +76,9 @@ it('counts from the timestamp of a second cached fix', async () => {
 });
 
 it('is not reset when a restarted watch repeats the last fix', async () => {
-  const context = await launchInField({ location: { clockSkewMs: HOUR_MS } });
+  const context = await launchWithDeviceState({
+    location: { clockSkewMs: HOUR_MS },
+  });
   context.services.location.position = null;
   context.services.location.cachedFix = createFix({
     timestampMs: START_TIME_MS + HOUR_MS,
@@ -88,14 +90,14 @@ it('is not reset when a restarted watch repeats the last fix', async () => {
 });
 
 it('belongs to the newest fix when a restarted watch reports an older one', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   context.services.location.position = null;
   context.services.location.cachedFix = createFix({
     ...POSITION_B,
     timestampMs: START_TIME_MS - HOUR_MS,
   });
 
-  await leaveAndReturn(context, MINUTE_MS);
+  await suspendAndResumeApp(context, MINUTE_MS);
 
   expect(snapshotStampContent(context)).toMatchObject({
     ...POSITION_A,
@@ -104,11 +106,11 @@ it('belongs to the newest fix when a restarted watch reports an older one', asyn
 });
 
 it('is unknown, so the fix is dropped, after the device clock is set back', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   context.services.location.position = null;
 
   context.services.clock.setNowMs(START_TIME_MS - HOUR_MS);
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
 
   expect(snapshotStampContent(context)).toMatchObject({
     lat: null,
@@ -117,10 +119,10 @@ it('is unknown, so the fix is dropped, after the device clock is set back', asyn
 });
 
 it('belongs to the next live fix after the device clock is set back', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
   context.services.clock.setNowMs(START_TIME_MS - HOUR_MS);
-  await moveDevice(context, POSITION_B);
+  await setDevicePosition(context, POSITION_B);
 
   expect(snapshotStampContent(context)).toMatchObject({
     ...POSITION_B,

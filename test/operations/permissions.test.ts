@@ -2,28 +2,31 @@ import {
   refreshPermissions,
   requestPermission,
 } from 'src/operations/permissions';
-import { launchInField, leaveAndReturn } from '../support/fieldConditions';
+import {
+  launchWithDeviceState,
+  suspendAndResumeApp,
+} from '../support/deviceState';
 
 it.each(['granted', 'approximate', 'denied'])(
   'stores the answer %s to the location prompt',
-  async answer => {
-    const context = await launchInField({ permission: 'undetermined' });
-    context.services.permissions.promptResults.location = answer;
+  async promptResult => {
+    const context = await launchWithDeviceState({ permission: 'undetermined' });
+    context.services.permissions.promptResults.location = promptResult;
 
     await requestPermission(context, 'location');
 
-    expect(context.stores.permissions.getState().location).toBe(answer);
+    expect(context.stores.permissions.getState().location).toBe(promptResult);
   },
 );
 
 it('reads a change made in the system settings on return to the app', async () => {
-  const context = await launchInField({ permission: 'denied' });
+  const context = await launchWithDeviceState({ permission: 'denied' });
   context.services.permissions.statuses = {
     camera: 'denied',
     location: 'granted',
   };
 
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
 
   expect(context.stores.permissions.getState()).toEqual({
     camera: 'denied',
@@ -32,7 +35,7 @@ it('reads a change made in the system settings on return to the app', async () =
 });
 
 it('keeps the last statuses when the check fails', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   context.services.permissions.checkStatuses = () =>
     Promise.reject(new Error('No activity'));
 

@@ -5,10 +5,10 @@ import {
 } from 'src/operations/permissions';
 import { startLocationTracking } from 'src/operations/startLocationTracking';
 import {
-  launchInField,
-  leaveAndReturn,
+  launchWithDeviceState,
   POSITION_A,
-} from '../support/fieldConditions';
+  suspendAndResumeApp,
+} from '../support/deviceState';
 import { createTestServices } from '../support/testContext';
 
 it.each([
@@ -17,7 +17,7 @@ it.each([
   ['denied', false],
   ['undetermined', false],
 ])('watches under the permission %s: %p', async (permission, expected) => {
-  const { services } = await launchInField({ permission });
+  const { services } = await launchWithDeviceState({ permission });
 
   expect(services.location.isWatching).toBe(expected);
 });
@@ -27,13 +27,13 @@ it.each([
   ['approximate', 'granted', true],
 ])(
   'starts a watch when the permission goes from %s to %s, with isPrecise %p',
-  async (permission, answer, isPrecise) => {
-    const context = await launchInField({ permission });
+  async (permission, promptResult, isPrecise) => {
+    const context = await launchWithDeviceState({ permission });
     const watchPosition = jest.spyOn(
       context.services.location,
       'watchPosition',
     );
-    context.services.permissions.promptResults.location = answer;
+    context.services.permissions.promptResults.location = promptResult;
 
     await requestPermission(context, 'location');
 
@@ -42,26 +42,26 @@ it.each([
 );
 
 it('gets a fix after the permission is granted in the system settings', async () => {
-  const context = await launchInField({ permission: 'denied' });
+  const context = await launchWithDeviceState({ permission: 'denied' });
   context.services.permissions.statuses.location = 'granted';
 
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
 
   expect(context.stores.location.getState().fix).toMatchObject(POSITION_A);
 });
 
 it('drops the fix after the permission is revoked', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   context.services.permissions.statuses.location = 'denied';
 
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
   await context.services.clock.advanceTime(20_000);
 
   expect(context.stores.location.getState().fix).toBeNull();
 });
 
 it('does not watch in the background', async () => {
-  const { services } = await launchInField();
+  const { services } = await launchWithDeviceState();
 
   services.appState.setForeground(false);
   await services.clock.advanceTime(60_000);
@@ -70,15 +70,15 @@ it('does not watch in the background', async () => {
 });
 
 it('watches again in the foreground', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
 
   expect(context.services.location.isWatching).toBe(true);
 });
 
 it('does not restart a watch that delivers fixes', async () => {
-  const { services } = await launchInField();
+  const { services } = await launchWithDeviceState();
   const watchPosition = jest.spyOn(services.location, 'watchPosition');
 
   await services.clock.advanceTime(60_000);
@@ -87,7 +87,9 @@ it('does not restart a watch that delivers fixes', async () => {
 });
 
 it('reports an error while location is switched off', async () => {
-  const { stores } = await launchInField({ location: { isEnabled: false } });
+  const { stores } = await launchWithDeviceState({
+    location: { isEnabled: false },
+  });
 
   expect(stores.location.getState()).toMatchObject({
     fix: null,
@@ -96,7 +98,7 @@ it('reports an error while location is switched off', async () => {
 });
 
 it('keeps the last fix when location is switched off', async () => {
-  const { services, stores } = await launchInField();
+  const { services, stores } = await launchWithDeviceState();
 
   services.location.isEnabled = false;
   await services.clock.advanceTime(15_000);
@@ -108,7 +110,7 @@ it('keeps the last fix when location is switched off', async () => {
 });
 
 it('recovers within 15 s after location is switched on again', async () => {
-  const { services, stores } = await launchInField({
+  const { services, stores } = await launchWithDeviceState({
     location: { isEnabled: false },
   });
 
@@ -127,7 +129,7 @@ it('never watches again after it is stopped', async () => {
   const stopTracking = startLocationTracking(context);
 
   stopTracking();
-  await leaveAndReturn(context);
+  await suspendAndResumeApp(context);
   await context.services.clock.advanceTime(60_000);
 
   expect(context.services.location.isWatching).toBe(false);

@@ -2,14 +2,14 @@ import { getStampChange } from 'src/domain/stamp/stampLines';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { createFakeDisk } from '../../dev/fakes/disk';
-import { startPausedJob } from './support/pausedJob';
-import { launchOnDisk, restartApp } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { startPausedJob } from '../support/pausedCalls';
+import { launchAppFromDisk, restartApp } from '../support/seededApp';
+import { listIntegrityViolations } from './support/storageChecks';
 
 let context;
 
 beforeEach(async () => {
-  context = await launchOnDisk(createFakeDisk());
+  context = await launchAppFromDisk(createFakeDisk());
 });
 
 function startCapture(serviceName, methodName) {
@@ -28,11 +28,11 @@ describe('going to the background during a capture', () => {
     'at %s.%s stamps the time and the fix of the shutter press',
     async (serviceName, methodName) => {
       const { appState, clock } = context.services;
-      const { result, resume } = await startCapture(serviceName, methodName);
+      const { result, resumeJob } = await startCapture(serviceName, methodName);
 
       appState.setForeground(false);
       await clock.advanceTime(600_000);
-      resume();
+      resumeJob();
 
       expect(await result).toMatchObject({
         capturedAt: '2027-01-08T19:03:22.000Z',
@@ -45,11 +45,11 @@ describe('going to the background during a capture', () => {
 
   it('stores nothing when the system takes the camera before the picture', async () => {
     const { appState, camera, disk } = context.services;
-    const { result, resume } = await startCapture('camera', 'takePhoto');
+    const { result, resumeJob } = await startCapture('camera', 'takePhoto');
 
     appState.setForeground(false);
     camera.device.setState({ state: 'interrupted' });
-    resume();
+    resumeJob();
     await Promise.allSettled([result]);
 
     expect([...disk.values.keys(), ...disk.files.keys()]).toEqual([]);
@@ -69,13 +69,13 @@ describe('deleting a photo before its first stamp', () => {
   let captureStatus;
 
   beforeEach(async () => {
-    const { result, resume } = await startCapture(
+    const { result, resumeJob } = await startCapture(
       'imageResizer',
       'resizeImage',
     );
     const [photo] = context.stores.photos.getAll();
     const deletion = deletePhotos(context, [photo.id]);
-    resume();
+    resumeJob();
     [{ status: captureStatus }] = await Promise.allSettled([result, deletion]);
   });
 
@@ -84,6 +84,6 @@ describe('deleting a photo before its first stamp', () => {
   });
 
   it('leaves consistent storage', () => {
-    expect(listStorageProblems(context)).toEqual([]);
+    expect(listIntegrityViolations(context)).toEqual([]);
   });
 });

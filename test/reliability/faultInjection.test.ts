@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { resolvePath } from 'src/operations/files/paths';
+import { createSeed } from '../support/seededApp';
 import {
   collectOutcomes,
   findViolations,
@@ -9,7 +10,6 @@ import {
   UNIDENTIFIED_FULL_DISK,
 } from './support/faults';
 import { OPERATIONS } from './support/operations';
-import { createSeed } from './support/phone';
 import {
   listBrokenReferences,
   listGeneratingReportIds,
@@ -62,7 +62,7 @@ function listChangedOriginals({ restartedApp }) {
 }
 
 /** The seed's PDF shows both photos without a note or an address. */
-function listChangesBehindReadyReport({ restartedApp: { stores } }) {
+function listChangedPhotoIdsOfReadyReport({ restartedApp: { stores } }) {
   const report = stores.reports.get(seed.report.id);
   if (report?.state !== 'ready' || report.pdfUri !== seed.report.pdfUri) {
     return [];
@@ -99,7 +99,7 @@ describe.each(OPERATIONS)('$name', operation => {
 
     it.each([
       ['changes no original', listChangedOriginals],
-      ['leaves no outdated report ready', listChangesBehindReadyReport],
+      ['leaves no outdated report ready', listChangedPhotoIdsOfReadyReport],
       ['keeps a PDF for the report that had one', listReportsWithLostPdf],
     ])('%s', (_title, listViolations) => {
       expect(findViolations(outcomes, listViolations)).toEqual([]);

@@ -5,16 +5,16 @@ import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { deleteReport } from 'src/operations/reports/deleteReport';
 import { createFakeDisk } from '../../dev/fakes/disk';
-import { generateTestReport } from '../support/testContext';
+import { startPausedJob } from '../support/pausedCalls';
+import { cancelGeneration, generateTestReport } from '../support/reports';
+import { createSeed, launchAppFromDisk } from '../support/seededApp';
 import {
   collectOutcomes,
   findViolations,
   FULL_DISK,
   UNIDENTIFIED_FULL_DISK,
 } from './support/faults';
-import { startPausedJob } from './support/pausedJob';
-import { createSeed, launchOnDisk } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { listIntegrityViolations } from './support/storageChecks';
 
 let seed;
 
@@ -66,7 +66,7 @@ describe.each([FULL_DISK, UNIDENTIFIED_FULL_DISK])('$name', fault => {
     it('leaves consistent storage after a restart', () => {
       expect(
         findViolations(outcomes, outcome =>
-          listStorageProblems(outcome.restartedApp),
+          listIntegrityViolations(outcome.restartedApp),
         ),
       ).toEqual([]);
     });
@@ -80,8 +80,8 @@ describe.each([FULL_DISK, UNIDENTIFIED_FULL_DISK])('$name', fault => {
     ],
     ['deletePhotos', context => deletePhotos(context, seed.report.photoIds)],
     ['generateReport', context => generateTestReport(context, seed.photos)],
-  ])('is named as the cause when %s fails', async (action, run) => {
-    const outcomes = await collectOutcomes(seed, run, fault);
+  ])('is named as the cause when %s fails', async (action, runOperation) => {
+    const outcomes = await collectOutcomes(seed, runOperation, fault);
 
     expect(
       findUnexpectedMessages(
@@ -97,7 +97,7 @@ describe('a disk with no room for another record', () => {
   let context;
 
   beforeEach(async () => {
-    context = await launchOnDisk(createFakeDisk(seed.disk));
+    context = await launchAppFromDisk(createFakeDisk(seed.disk));
   });
 
   function startPrinting() {
@@ -129,7 +129,7 @@ describe('a disk with no room for another record', () => {
     const { result } = await startPrinting();
     context.services.disk.freeBytes = 0;
 
-    context.stores.reportJobs.getState()['report-1'].cancel();
+    cancelGeneration(context, 'report-1');
     await Promise.allSettled([result]);
 
     expect(context.stores.reports.get('report-1').state).toBe('ready');
@@ -140,7 +140,7 @@ describe('a disk with no room for another record', () => {
     const disk = createFakeDisk(context.services.disk);
     disk.freeBytes = 0;
 
-    const restartedApp = await launchOnDisk(disk);
+    const restartedApp = await launchAppFromDisk(disk);
 
     expect(restartedApp.stores.reports.get('report-1').state).toBe('failed');
   });

@@ -3,11 +3,12 @@ import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
 import { MissingFileError } from 'src/types';
 import { createFakeDisk } from '../../dev/fakes/disk';
-import { generateTestReport, getSharedFiles } from '../support/testContext';
-import { createSeed, launchOnDisk } from './support/phone';
+import { generateTestReport } from '../support/reports';
+import { createSeed, launchAppFromDisk } from '../support/seededApp';
+import { getSharedFiles } from '../support/testContext';
 import {
   listBrokenReferences,
-  listStorageProblems,
+  listIntegrityViolations,
 } from './support/storageChecks';
 
 let seed;
@@ -21,7 +22,7 @@ beforeAll(async () => {
 function launchWithoutFiles(...paths) {
   const disk = createFakeDisk(seed.disk);
   paths.forEach(path => disk.files.delete(`/documents/${path}`));
-  return launchOnDisk(disk);
+  return launchAppFromDisk(disk);
 }
 
 describe.each(['originalUri', 'stampedUri', 'thumbnailUri', 'logoUri'])(
@@ -50,7 +51,7 @@ describe.each(['originalUri', 'stampedUri', 'thumbnailUri', 'logoUri'])(
     it('can be deleted', async () => {
       await deletePhotos(context, [photo.id]);
 
-      expect(listStorageProblems(context)).toEqual([]);
+      expect(listIntegrityViolations(context)).toEqual([]);
     });
   },
 );
@@ -89,5 +90,5 @@ it('replaces a missing PDF by regenerating', async () => {
 
   await generateTestReport(context, seed.photos);
 
-  expect(listStorageProblems(context)).toEqual([]);
+  expect(listIntegrityViolations(context)).toEqual([]);
 });

@@ -3,9 +3,9 @@ import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
 import { shareReport } from 'src/operations/reports/shareReport';
 import { createFakeDisk } from '../../dev/fakes/disk';
+import { createSeed, launchAppFromDisk } from '../support/seededApp';
 import { getSharedFiles } from '../support/testContext';
-import { createSeed, launchOnDisk } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { listIntegrityViolations } from './support/storageChecks';
 
 const MOVED_DIRECTORY = '/containers/2/documents';
 
@@ -27,11 +27,13 @@ describe('after the path of the document directory changes', () => {
       directories: Array.from(directories, movePath),
       values,
     });
-    context = await launchOnDisk(disk, { documentDirectory: MOVED_DIRECTORY });
+    context = await launchAppFromDisk(disk, {
+      documentDirectory: MOVED_DIRECTORY,
+    });
   });
 
   it('every record finds its files', () => {
-    expect(listStorageProblems(context)).toEqual([]);
+    expect(listIntegrityViolations(context)).toEqual([]);
   });
 
   it('a re-stamp draws the same image from the original and the logo', async () => {

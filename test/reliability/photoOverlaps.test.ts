@@ -7,10 +7,14 @@ import {
 } from 'src/operations/photos/restampPhoto';
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import { createFakeDisk } from '../../dev/fakes/disk';
+import { startPausedJob } from '../support/pausedCalls';
+import {
+  createSeed,
+  launchAppFromDisk,
+  restartApp,
+} from '../support/seededApp';
 import { resolveAddressesOnline } from './support/operations';
-import { startPausedJob } from './support/pausedJob';
-import { createSeed, launchOnDisk, restartApp } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { listIntegrityViolations } from './support/storageChecks';
 
 const ADDRESS = '12 Example Street, Manhattan, New York 10007';
 
@@ -24,7 +28,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  context = await launchOnDisk(createFakeDisk(seed.disk));
+  context = await launchAppFromDisk(createFakeDisk(seed.disk));
 });
 
 function startWritingStamp(startJob = () => restampPhoto(context, photoId)) {
@@ -46,10 +50,10 @@ describe.each([
   ['geocoded', startGeocoding],
 ])('deleting a photo while it is %s', (_name, startJob) => {
   beforeEach(async () => {
-    const { result, resume } = await startJob();
+    const { result, resumeJob } = await startJob();
     const deletion = deletePhotos(context, [photoId]);
     await context.services.clock.advanceTime(0);
-    resume();
+    resumeJob();
     await Promise.all([result, deletion]);
   });
 
@@ -58,7 +62,7 @@ describe.each([
   });
 
   it('leaves consistent storage', () => {
-    expect(listStorageProblems(context)).toEqual([]);
+    expect(listIntegrityViolations(context)).toEqual([]);
   });
 
   it('logs no error', () => {
@@ -68,22 +72,22 @@ describe.each([
 
 it('does not count a photo that was deleted during "Re-stamp all"', async () => {
   await resolveAddressesOnline(context);
-  const { result, resume } = await startWritingStamp(() =>
+  const { result, resumeJob } = await startWritingStamp(() =>
     restampOutdatedPhotos(context, seed.report.photoIds),
   );
 
   deletePhotos(context, [seed.photos[1].id]);
-  resume();
+  resumeJob();
 
   expect(await result).toEqual({ restampedCount: 1, failedCount: 0 });
 });
 
 describe('an address that arrives while the note is typed', () => {
   it('keeps the text that was saved during the request', async () => {
-    const { result, resume } = await startGeocoding();
+    const { result, resumeJob } = await startGeocoding();
 
     saveNote(context, photoId, 'Crack');
-    resume();
+    resumeJob();
     await result;
 
     expect(await readStoredPhoto()).toMatchObject({
@@ -107,9 +111,9 @@ describe('an address that arrives while the note is typed', () => {
 
 describe('a note that is saved while the stamp is written', () => {
   beforeEach(async () => {
-    const { result, resume } = await startWritingStamp();
+    const { result, resumeJob } = await startWritingStamp();
     saveNote(context, photoId, 'Crack');
-    resume();
+    resumeJob();
     await result;
   });
 
@@ -124,12 +128,12 @@ describe('a note that is saved while the stamp is written', () => {
 
 it('sends a stamp with the address that arrived while the stamp was written', async () => {
   saveNote(context, photoId, 'Crack');
-  const { result, resume } = await startWritingStamp(() =>
+  const { result, resumeJob } = await startWritingStamp(() =>
     runWithCurrentStamp(context, photoId, async photo => photo.stampedLines),
   );
 
   await resolveAddressesOnline(context);
-  resume();
+  resumeJob();
 
   expect(await result).toContainEqual({ kind: 'address', text: ADDRESS });
 });

@@ -1,9 +1,13 @@
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import { createFakeDisk } from '../../dev/fakes/disk';
-import { generateTestReport } from '../support/testContext';
-import { startPausedJob, waitForReportQueue } from './support/pausedJob';
-import { createSeed, launchOnDisk } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { startPausedJob } from '../support/pausedCalls';
+import {
+  cancelGeneration,
+  generateTestReport,
+  waitForReportQueue,
+} from '../support/reports';
+import { createSeed, launchAppFromDisk } from '../support/seededApp';
+import { listIntegrityViolations } from './support/storageChecks';
 
 let seed;
 let context;
@@ -13,7 +17,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  context = await launchOnDisk(createFakeDisk(seed.disk));
+  context = await launchAppFromDisk(createFakeDisk(seed.disk));
 });
 
 function startPrinting(changes) {
@@ -22,25 +26,21 @@ function startPrinting(changes) {
   );
 }
 
-function cancelJob(reportId) {
-  context.stores.reportJobs.getState()[reportId].cancel();
-}
-
 describe.each([
   ['a generation', 'report-2'],
   ['a regeneration', 'report-1'],
 ])('cancelling %s', (_name, id) => {
   describe('and generating again while the cancelled print runs', () => {
     beforeEach(async () => {
-      const { result, resume } = await startPrinting({ id, title: 'First' });
-      cancelJob(id);
+      const { result, resumeJob } = await startPrinting({ id, title: 'First' });
+      cancelGeneration(context, id);
       await Promise.allSettled([result]);
       const secondResult = generateTestReport(context, seed.photos, {
         id,
         title: 'Second',
       });
       await context.services.clock.advanceTime(0);
-      resume();
+      resumeJob();
       await secondResult;
     });
 
@@ -52,14 +52,14 @@ describe.each([
     });
 
     it('leaves consistent storage', () => {
-      expect(listStorageProblems(context)).toEqual([]);
+      expect(listIntegrityViolations(context)).toEqual([]);
     });
   });
 
   it('after the PDF is stored keeps the finished report', async () => {
     context.stores.reports.state.subscribe(({ records }) => {
       if (records.get(id)?.state === 'ready') {
-        cancelJob(id);
+        cancelGeneration(context, id);
       }
     });
 
@@ -72,10 +72,10 @@ describe.each([
   });
 
   it('leaves the disk as it was once the cancelled print ends', async () => {
-    const { result, resume } = await startPrinting({ id, title: 'First' });
+    const { result, resumeJob } = await startPrinting({ id, title: 'First' });
 
-    cancelJob(id);
-    resume();
+    cancelGeneration(context, id);
+    resumeJob();
     await Promise.allSettled([result, waitForReportQueue(context)]);
 
     const { files, values } = context.services.disk;
@@ -87,7 +87,7 @@ it('does not restore "ready" when a note changed before the cancellation', async
   const { result } = await startPrinting({ id: 'report-1' });
   saveNote(context, seed.photos[0].id, 'Crack');
 
-  cancelJob('report-1');
+  cancelGeneration(context, 'report-1');
   await Promise.allSettled([result]);
 
   expect(context.stores.reports.get('report-1').state).toBe('draft');

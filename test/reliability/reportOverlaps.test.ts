@@ -2,11 +2,11 @@ import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import { deleteReport } from 'src/operations/reports/deleteReport';
 import { createFakeDisk } from '../../dev/fakes/disk';
-import { generateTestReport } from '../support/testContext';
+import { startPausedJob } from '../support/pausedCalls';
+import { generateTestReport, waitForReportQueue } from '../support/reports';
+import { createSeed, launchAppFromDisk } from '../support/seededApp';
 import { resolveAddressesOnline } from './support/operations';
-import { startPausedJob, waitForReportQueue } from './support/pausedJob';
-import { createSeed, launchOnDisk } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { listIntegrityViolations } from './support/storageChecks';
 
 const STEPS = [
   ['imageResizer', 'resizeImage'],
@@ -22,26 +22,26 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  context = await launchOnDisk(createFakeDisk(seed.disk));
+  context = await launchAppFromDisk(createFakeDisk(seed.disk));
 });
 
 describe.each([
   ['a generation', 'report-2'],
   ['a regeneration', 'report-1'],
 ])('during %s', (_name, id) => {
-  const generate = () => generateTestReport(context, seed.photos, { id });
+  const runGeneration = () => generateTestReport(context, seed.photos, { id });
 
   /** Calls `runOverlap` while the generation is at its first call of the method. */
   async function generateWithOverlap(serviceName, methodName, runOverlap) {
-    const { result, resume } = await startPausedJob(
+    const { result, resumeJob } = await startPausedJob(
       context.services[serviceName],
       methodName,
-      generate,
+      runGeneration,
     );
     const generation = Promise.allSettled([result]);
     const overlap = runOverlap();
     await context.services.clock.advanceTime(0);
-    resume();
+    resumeJob();
     await Promise.all([generation, overlap, waitForReportQueue(context)]);
     return context.stores.reports.get(id);
   }
@@ -82,7 +82,7 @@ describe.each([
       async (_target, runDeletion) => {
         await generateWithOverlap(...step, runDeletion);
 
-        expect(listStorageProblems(context)).toEqual([]);
+        expect(listIntegrityViolations(context)).toEqual([]);
       },
     );
   });
@@ -100,13 +100,13 @@ describe.each([
   it('a second Generate tap starts no second print', async () => {
     const printHtml = jest.spyOn(context.services.pdfWriter, 'printHtml');
 
-    await generateWithOverlap('pdfWriter', 'printPdf', generate);
+    await generateWithOverlap('pdfWriter', 'printPdf', runGeneration);
 
     expect(printHtml).toHaveBeenCalledTimes(1);
   });
 
   it('both Generate taps get the ready report', async () => {
-    const reports = await Promise.all([generate(), generate()]);
+    const reports = await Promise.all([runGeneration(), runGeneration()]);
 
     expect(reports).toMatchObject([
       { id, state: 'ready' },

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { getStampChange } from 'src/domain/stamp/stampLines';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
-import { generateTestReport, getSharedFiles } from '../support/testContext';
-import { loadFixtureDisk } from './support/fixture';
-import { launchOnDisk } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { loadFixtureDisk } from '../support/fixtureDisk';
+import { generateTestReport } from '../support/reports';
+import { launchAppFromDisk } from '../support/seededApp';
+import { getSharedFiles } from '../support/testContext';
+import { listIntegrityViolations } from './support/storageChecks';
 
 const ID_PREFIX = '00000000-0000-4000-8000-0000000000';
 const PHOTO_IDS = ['05', '31', '38', '45'].map(suffix => ID_PREFIX + suffix);
@@ -14,7 +15,7 @@ const ADDRESS = '12 Example Street, Manhattan, New York 10007';
 let context;
 
 beforeEach(async () => {
-  context = await launchOnDisk(loadFixtureDisk('schema-version-1'));
+  context = await launchAppFromDisk(loadFixtureDisk('schema-version-1'));
 });
 
 // Phones hold data like this. When a test below fails, write a migration; never edit the fixture.
@@ -119,7 +120,7 @@ it('opens the cached address', () => {
 });
 
 it('finds every file of every record, and no other', () => {
-  expect(listStorageProblems(context)).toEqual([]);
+  expect(listIntegrityViolations(context)).toEqual([]);
 });
 
 it('removes only the partial PDF that the journal lists', () => {

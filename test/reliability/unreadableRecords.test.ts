@@ -1,9 +1,14 @@
 import { removeLogo } from 'src/operations/logo/storedLogo';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { createFakeDisk } from '../../dev/fakes/disk';
-import { generateTestReport } from '../support/testContext';
-import { createSeed, launchOnDisk, restartApp } from './support/phone';
-import { listStorageProblems } from './support/storageChecks';
+import { hasStoredFile } from '../support/disk';
+import { generateTestReport } from '../support/reports';
+import {
+  createSeed,
+  launchAppFromDisk,
+  restartApp,
+} from '../support/seededApp';
+import { listIntegrityViolations } from './support/storageChecks';
 
 describe('while the second photo of a report is unreadable', () => {
   let seed;
@@ -18,7 +23,7 @@ describe('while the second photo of a report is unreadable', () => {
   beforeEach(async () => {
     const disk = createFakeDisk(seed.disk);
     disk.values.set(photoKey, '{');
-    context = await launchOnDisk(disk);
+    context = await launchAppFromDisk(disk);
   });
 
   it('the first photo opens', () => {
@@ -60,9 +65,7 @@ describe('while the second photo of a report is unreadable', () => {
   it('removing the logo keeps the file that the photo refers to', async () => {
     await removeLogo(context);
 
-    expect(
-      context.services.disk.files.has(`/documents/${seed.photos[1].logoUri}`),
-    ).toBe(true);
+    expect(hasStoredFile(context, seed.photos[1].logoUri)).toBe(true);
   });
 
   it('deleting the first photo frees its original', async () => {
@@ -70,14 +73,12 @@ describe('while the second photo of a report is unreadable', () => {
 
     await deletePhotos(context, [id]);
 
-    expect(context.services.disk.files.has(`/documents/${originalUri}`)).toBe(
-      false,
-    );
+    expect(hasStoredFile(context, originalUri)).toBe(false);
   });
 
   it('a release that can read the record finds its files', async () => {
     context.services.disk.values.set(photoKey, seed.disk.values.get(photoKey));
 
-    expect(listStorageProblems(await restartApp(context))).toEqual([]);
+    expect(listIntegrityViolations(await restartApp(context))).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { createStores, hasUnreadableRecords } from 'src/store';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage';
-import { loadFixtureDisk } from '../reliability/support/fixture';
+import { loadFixtureDisk } from '../support/fixtureDisk';
 
 const STORE_NAMES = {
   settings: 'settings',

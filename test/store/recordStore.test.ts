@@ -2,6 +2,7 @@ import { createRecordStore } from 'src/store/recordStore';
 import { createObjectGuard, isNumber } from 'src/store/typeGuards';
 import { createFakeDisk } from '../../dev/fakes/disk';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage';
+import { failDiskChanges } from '../support/disk';
 
 const isItem = createObjectGuard({ count: isNumber });
 
@@ -18,14 +19,6 @@ beforeEach(() => {
 
 function openStore() {
   return createRecordStore(createFakeKeyValueStorage(disk), 'item', isItem);
-}
-
-function failChangesOf(key) {
-  disk.beforeChange = ({ target }) => {
-    if (target === key) {
-      throw new Error('EIO');
-    }
-  };
 }
 
 it('loads only the records of its type', () => {
@@ -71,7 +64,7 @@ describe('save', () => {
 
   it('keeps the previous record when the write fails', () => {
     const store = openStore();
-    failChangesOf('item:a');
+    failDiskChanges(disk, 'write', 'item:a');
 
     expect(() => store.save('a', { count: 3 })).toThrow('EIO');
     expect(store.get('a')).toEqual({ count: 1 });
@@ -117,7 +110,7 @@ describe('remove', () => {
 
   it('shows the records that are left when a removal fails', () => {
     const store = openStore();
-    failChangesOf('item:b');
+    failDiskChanges(disk, 'remove', 'item:b');
 
     expect(() => store.remove(['a', 'b'])).toThrow('EIO');
     expect(store.getAll()).toEqual([{ count: 2 }]);

@@ -1,13 +1,10 @@
 import sharp from 'sharp';
-import { renderLogo } from 'src/imaging/logo/renderLogo';
-import { decodeImage, drawShapes } from './images';
-import { createTestContext, importLogoFile } from './testContext';
+import { drawShapes, encodeImage } from './images';
 
 export const BLUE = '#1D4ED8';
 export const RED = '#B91C1C';
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
-const JPEG_TOLERANCE = 40;
 
 export function drawRect(x, y, width, height, color = BLUE, attributes = '') {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}" ${attributes}/>`;
@@ -24,10 +21,6 @@ export function drawWordmark(x, y, width, height, color = BLUE) {
       drawRect(x + (index * width) / 5, y, width / 5, height, color),
     )
     .join('');
-}
-
-export async function encodeImage(image) {
-  return new Uint8Array(await image.toBuffer());
 }
 
 export function createPng(width, height, ...shapes) {
@@ -63,44 +56,11 @@ export function createNoisyPng({ width, height, data }, amplitude) {
   );
 }
 
-export function decodeBase64Image(base64) {
-  return decodeImage(Buffer.from(base64, 'base64'));
-}
-
-export async function importSource(bytes) {
-  return (await importLogoFile(await createTestContext(), bytes)).source;
-}
-
-/** Imports a file and returns the decoded image that the stamp and the report would place. */
-export async function renderLogoFile(bytes, background = 'auto') {
-  const context = await createTestContext();
-  const { source } = await importLogoFile(context, bytes);
-  return decodeBase64Image(
-    renderLogo(context.services.graphics.skia, source, background).pngBase64,
+/** Returns a PNG of a disc on a transparent canvas with wide margins. */
+export function createLogoPng(color = '#EA580C') {
+  return createPng(
+    400,
+    300,
+    `<circle cx="200" cy="150" r="100" fill="${color}"/>`,
   );
-}
-
-/** Returns the rectangle around the opaque pixels of a decoded image that are close to `hexColor`, or null. */
-export function findColorBounds(image, hexColor, maxY = image.height) {
-  const expectedPixel = [...Buffer.from(hexColor.slice(1), 'hex'), 255];
-  let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
-  for (let y = 0; y < maxY; y++) {
-    for (let x = 0; x < image.width; x++) {
-      const isMatch = image
-        .getPixel(x, y)
-        .every(
-          (value, index) =>
-            Math.abs(value - expectedPixel[index]) <= JPEG_TOLERANCE,
-        );
-      if (isMatch) {
-        left = Math.min(left, x);
-        top = Math.min(top, y);
-        right = Math.max(right, x + 1);
-        bottom = y + 1;
-      }
-    }
-  }
-  return left < right
-    ? { x: left, y: top, width: right - left, height: bottom - top }
-    : null;
 }

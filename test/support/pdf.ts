@@ -3,6 +3,8 @@ const { getDocument, OPS, Util } = process
   .getBuiltinModule('node:module')
   .createRequire(__filename)('pdfjs-dist/legacy/build/pdf.mjs');
 
+export const POINTS_PER_MM = 72 / 25.4;
+
 /** In points, from the top left corner of the page. */
 export interface PdfRect {
   x: number;

@@ -1,10 +1,6 @@
-import { resolvePath } from 'src/operations/files/paths';
+import { readStoredFile } from './disk';
 import { readPdf } from './pdf';
-import {
-  createReportDefinition,
-  generateTestReport,
-  readStoredFile,
-} from './testContext';
+import { generateTestReport } from './reports';
 
 export function readReportPdf(context, report) {
   return readPdf(readStoredFile(context, report.pdfUri));
@@ -41,27 +37,4 @@ export function findOverlaps(page) {
       .filter(second => getOverlapPt(first.rect, second.rect) > 1)
       .map(second => [first, second]),
   );
-}
-
-export const SEEDED_PDF_BYTES = Uint8Array.from(Buffer.from('%PDF-1.4'));
-
-/** Stores a ready report without printing it. Its file holds SEEDED_PDF_BYTES. */
-export function seedReport(context, photos, changes = {}) {
-  const pdfUri = `reports/${context.services.createId()}.pdf`;
-  const report = {
-    ...createReportDefinition(photos),
-    pdfUri,
-    pageCount: photos.length,
-    sizeBytes: SEEDED_PDF_BYTES.length,
-    state: 'ready',
-    createdAt: '2027-01-08T19:03:22.000Z',
-    generatedAt: '2027-01-08T19:03:22.000Z',
-    ...changes,
-  };
-  context.services.disk.files.set(
-    resolvePath(context, pdfUri),
-    SEEDED_PDF_BYTES,
-  );
-  context.stores.reports.save(report.id, report);
-  return report;
 }

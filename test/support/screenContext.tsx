@@ -71,20 +71,10 @@ export async function addPhotos(context, notes) {
 }
 
 /** Replaces the photos in memory with `photoCount` records that share one photo's files. */
-export async function fillGallery(context, photoCount) {
+export async function setPhotoCopies(context, photoCount) {
   const photo = await addPhoto(context);
   const ids = Array.from({ length: photoCount }, (_, index) => `copy-${index}`);
   context.stores.photos.state.setState({
     records: new Map(ids.map(id => [id, { ...photo, id }])),
   });
-}
-
-/** Makes calls of `service[methodName]` wait. Returns the function that lets them continue. */
-export function suspendCalls(service, methodName) {
-  const method = service[methodName];
-  let resumeCalls;
-  const resumption = new Promise(resolve => (resumeCalls = resolve));
-  service[methodName] = (...parameters) =>
-    resumption.then(() => method(...parameters));
-  return resumeCalls;
 }

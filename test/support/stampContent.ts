@@ -1,3 +1,4 @@
+import { SAMPLE_POSITION } from '../../dev/fakes/location';
 export const ALL_SWITCHES_OFF = {
   showDateTime: false,
   showCoords: false,
@@ -10,19 +11,11 @@ export const ALL_SWITCHES_OFF = {
 };
 
 export function createFix(changes = {}) {
-  return {
-    lat: 40.7128,
-    lon: -74.006,
-    accuracyM: 3.6,
-    altitudeM: 31.2,
-    timestampMs: 0,
-    isMocked: false,
-    ...changes,
-  };
+  return { ...SAMPLE_POSITION, timestampMs: 0, ...changes };
 }
 
 /** Returns stamp content with every field set and every switch on. */
-export function createContent(changes = {}, optionChanges = {}) {
+export function createTestStampContent(changes = {}, optionChanges = {}) {
   return {
     capturedAt: '2027-01-08T19:03:22.000Z',
     tzOffsetMin: -300,

@@ -1,4 +1,3 @@
-import exifr from 'exifr';
 import { createStampRenderer } from 'src/imaging/stamp/stampRenderer';
 import { writeTemporaryFile } from '../../dev/fakes/fileSystem';
 import { createSolidJpeg } from './images';
@@ -25,12 +24,4 @@ export function createTestRenderer(services) {
     });
     return Buffer.from(base64, 'base64');
   };
-}
-
-/** Reads the tags with exifr, which shares no code with the writer. */
-export function readExif(bytes) {
-  return exifr.parse(Buffer.from(bytes), {
-    reviveValues: false,
-    translateValues: false,
-  });
 }

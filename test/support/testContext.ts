@@ -1,11 +1,6 @@
 import { createAppContext } from 'src/operations/appContext';
-import { resolvePath } from 'src/operations/files/paths';
-import { importLogo } from 'src/operations/logo/importLogo';
-import { saveLogo } from 'src/operations/logo/storedLogo';
-import { generateReport } from 'src/operations/reports/generateReport';
 import { prepareApp, startBackgroundWork } from 'src/operations/startApp';
 import { createFakeClock } from '../../dev/fakes/clock';
-import { readDiskFile } from '../../dev/fakes/disk';
 import { createChromiumPrinter } from '../../dev/node/chromiumPrinter';
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { loadSkia } from '../../dev/node/loadSkia';
@@ -48,43 +43,6 @@ export async function createTestContext(settings = {}) {
   const context = await launchApp(await createTestServices());
   context.stores.settings.update(settings);
   return context;
-}
-
-export function readStoredFile(context, relativePath) {
-  return readDiskFile(
-    context.services.disk,
-    resolvePath(context, relativePath),
-  );
-}
-
-export function importLogoFile(context, bytes) {
-  context.services.imagePicker.chooseFile = async () => bytes;
-  return importLogo(context);
-}
-
-export async function setLogo(context, bytes, background = 'auto') {
-  const { source } = await importLogoFile(context, bytes);
-  await saveLogo(context, source, background);
-}
-
-export function createReportDefinition(photos, changes = {}) {
-  return {
-    id: 'report-1',
-    title: 'Site A',
-    site: null,
-    photoIds: photos.map(photo => photo.id),
-    perPage: 1,
-    includeCoords: true,
-    ...changes,
-  };
-}
-
-export async function generateTestReport(context, photos, changes = {}) {
-  const { report } = await generateReport(
-    context,
-    createReportDefinition(photos, changes),
-  );
-  return report;
 }
 
 /** Returns the files of the most recent share sheet. */

@@ -2,7 +2,7 @@ import {
   groupPhotosByDay,
   sortOldestFirst,
 } from 'src/domain/gallery/photoDays';
-import { createPhotoRecord } from '../../support/pdfPhotos';
+import { createPhotoRecord } from '../../support/photoRecords';
 
 function createPhoto(id, localTime, tzOffsetMin = 0) {
   const timeMs = Date.parse(`${localTime}Z`) - tzOffsetMin * 60_000;

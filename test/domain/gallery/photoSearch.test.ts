@@ -1,5 +1,5 @@
 import { createPhotoSearch } from 'src/domain/gallery/photoSearch';
-import { createPhotoRecord } from '../../support/pdfPhotos';
+import { createPhotoRecord } from '../../support/photoRecords';
 
 const PHOTOS = [
   createPhotoRecord({

@@ -6,8 +6,8 @@ import {
   isLocationAllowed,
 } from 'src/domain/location/fix';
 import {
-  createContent,
   createFix,
+  createTestStampContent,
   NO_LOCATION,
 } from '../../support/stampContent';
 
@@ -41,7 +41,7 @@ it.each([
     'Location set by another app · last known, 45s ago',
   ],
 ])('states the location status of %s', (_description, changes, expected) => {
-  expect(formatLocationStatus(createContent(changes))).toBe(expected);
+  expect(formatLocationStatus(createTestStampContent(changes))).toBe(expected);
 });
 
 it.each([

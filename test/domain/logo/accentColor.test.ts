@@ -9,13 +9,16 @@ import {
   WHITE,
 } from '../../support/logoImages';
 
-async function findAccent(...shapes) {
+async function findAccentColorOfShapes(...shapes) {
   return findAccentColor(await createPixels(120, 120, ...shapes));
 }
 
 it('takes the saturated colour that covers the most area', async () => {
   expect(
-    await findAccent(drawBackground(RED), drawRect(0, 0, 45, 120, BLUE)),
+    await findAccentColorOfShapes(
+      drawBackground(RED),
+      drawRect(0, 0, 45, 120, BLUE),
+    ),
   ).toBe('#B91C1C');
 });
 
@@ -23,13 +26,16 @@ it.each([BLACK, WHITE, '#6B7280', '#F0E0B4'])(
   'prefers a small saturated mark to a background of %s',
   async color => {
     expect(
-      await findAccent(drawBackground(color), drawRect(0, 0, 24, 24, BLUE)),
+      await findAccentColorOfShapes(
+        drawBackground(color),
+        drawRect(0, 0, 24, 24, BLUE),
+      ),
     ).toBe('#1D4ED8');
   },
 );
 
 it('counts the shades of one hue together', async () => {
-  const accentColor = await findAccent(
+  const accentColor = await findAccentColorOfShapes(
     drawRect(0, 0, 42, 120, RED),
     drawRect(42, 0, 30, 120, '#0000C0'),
     drawRect(72, 0, 24, 120, '#000080'),
@@ -45,7 +51,7 @@ it.each([
   ['#FFFF00', '#777700'],
   ['#00FF00', '#008800'],
 ])('darkens %s to %s, which carries white text', async (color, expected) => {
-  expect(await findAccent(drawBackground(color))).toBe(expected);
+  expect(await findAccentColorOfShapes(drawBackground(color))).toBe(expected);
 });
 
 it.each([
@@ -57,5 +63,5 @@ it.each([
   ],
   ['transparent', ''],
 ])('gives slate to a logo that is %s', async (_name, shapes) => {
-  expect(await findAccent(shapes)).toBe('#1F2937');
+  expect(await findAccentColorOfShapes(shapes)).toBe('#1F2937');
 });

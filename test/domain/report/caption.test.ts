@@ -1,5 +1,5 @@
 import { buildCaptionRows, estimateLineCount } from 'src/domain/report/caption';
-import { createPhotoRecord } from '../../support/pdfPhotos';
+import { createPhotoRecord } from '../../support/photoRecords';
 
 const LAYOUT = { perPage: 1, includeCoords: true };
 

@@ -1,6 +1,6 @@
 import { getImageBudgetBytes } from 'src/domain/report/imageBudget';
 import { buildReportHtml } from 'src/domain/report/reportHtml';
-import { createPhotoRecord } from '../../support/pdfPhotos';
+import { createPhotoRecord } from '../../support/photoRecords';
 
 const LOGO = {
   pngBase64: 'TE9HTw==',

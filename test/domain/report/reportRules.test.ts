@@ -3,7 +3,7 @@ import {
   hasHiddenCoordinates,
   isPrintedPhotoCurrent,
 } from 'src/domain/report/reportRules';
-import { createPhotoRecord } from '../../support/pdfPhotos';
+import { createPhotoRecord } from '../../support/photoRecords';
 
 it.each([
   [0, 2, 0],

@@ -2,7 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { buildStampLines, getStampChange } from 'src/domain/stamp/stampLines';
 import { ADDRESS_STATES } from 'src/types';
-import { ALL_SWITCHES_OFF, createContent } from '../../support/stampContent';
+import {
+  ALL_SWITCHES_OFF,
+  createTestStampContent,
+} from '../../support/stampContent';
 
 function editAfterStamping(content, changes) {
   return { ...content, stampedLines: buildStampLines(content), ...changes };
@@ -16,13 +19,13 @@ it.each([
   [{ note: '' }, 'note'],
   [{ note: 'Crack above\nthe door' }, null],
 ])('reports the edit %j as %p', (changes, expected) => {
-  expect(getStampChange(editAfterStamping(createContent(), changes))).toBe(
-    expected,
-  );
+  expect(
+    getStampChange(editAfterStamping(createTestStampContent(), changes)),
+  ).toBe(expected);
 });
 
 it('ignores an edit of a hidden note', () => {
-  const content = createContent({}, { showNote: false });
+  const content = createTestStampContent({}, { showNote: false });
 
   expect(
     getStampChange(editAfterStamping(content, { note: 'Repaired' })),
@@ -53,7 +56,10 @@ it('always agrees with a full comparison of buildStampLines', () => {
       editArbitrary,
       switchesArbitrary,
       (before, after, switches) => {
-        const photo = editAfterStamping(createContent(before, switches), after);
+        const photo = editAfterStamping(
+          createTestStampContent(before, switches),
+          after,
+        );
 
         expect(getStampChange(photo) === null).toBe(
           isDeepStrictEqual(buildStampLines(photo), photo.stampedLines),

@@ -1,20 +1,20 @@
 import { buildStampLines } from 'src/domain/stamp/stampLines';
 import {
   ALL_SWITCHES_OFF,
-  createContent,
+  createTestStampContent,
   getRowText,
   NO_LOCATION,
 } from '../../support/stampContent';
 
 function buildRowText(kind, changes, optionChanges = {}) {
   return getRowText(
-    buildStampLines(createContent(changes, optionChanges)),
+    buildStampLines(createTestStampContent(changes, optionChanges)),
     kind,
   );
 }
 
 it('orders the rows from the time to the note', () => {
-  expect(buildStampLines(createContent({ fixAgeS: 45 }))).toEqual([
+  expect(buildStampLines(createTestStampContent({ fixAgeS: 45 }))).toEqual([
     { kind: 'dateTime', text: '2027-01-08 14:03:22 -05:00' },
     { kind: 'position', text: '40.712800, -74.006000 · ±4 m · Alt 31 m' },
     { kind: 'address', text: '12 Example Street' },
@@ -34,7 +34,7 @@ it.each([
   ['showLogo', []],
   ['showNote', ['Crack above the door']],
 ])('shows only its own field when %s alone is on', (switchName, expected) => {
-  const content = createContent(
+  const content = createTestStampContent(
     {},
     { ...ALL_SWITCHES_OFF, [switchName]: true },
   );

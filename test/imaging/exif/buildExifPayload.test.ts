@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { selectExifFields } from 'src/domain/stamp/exifFields';
 import { buildExifPayload } from 'src/imaging/exif/buildExifPayload';
 import { insertJpegMetadata } from 'src/imaging/jpegSegments';
+import { readExif } from '../../support/imageInspection';
 import { createSolidJpeg } from '../../support/images';
 import {
   ALL_SWITCHES_OFF,
-  createContent,
+  createTestStampContent,
   NO_LOCATION,
 } from '../../support/stampContent';
-import { readExif } from '../../support/stampRendering';
 
 const GPS_TAGS = [
   'GPSVersionID',
@@ -30,7 +30,9 @@ beforeAll(async () => {
 });
 
 function writeAndReadTags(changes = {}, optionChanges = {}) {
-  const fields = selectExifFields(createContent(changes, optionChanges));
+  const fields = selectExifFields(
+    createTestStampContent(changes, optionChanges),
+  );
   const base64 = insertJpegMetadata(
     jpegBase64,
     buildExifPayload(fields, SIZE, false),

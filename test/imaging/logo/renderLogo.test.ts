@@ -1,3 +1,4 @@
+import { findColorBounds } from '../../support/imageInspection';
 import {
   BLACK,
   BLUE,
@@ -5,10 +6,9 @@ import {
   createPng,
   drawBackground,
   drawWordmark,
-  findColorBounds,
-  renderLogoFile,
   WHITE,
 } from '../../support/logoImages';
+import { renderLogoFile } from '../../support/logos';
 
 const WHITE_PIXEL = [255, 255, 255, 255];
 const NEAR_BLACK_PIXEL = [10, 14, 26, 255];

@@ -1,9 +1,9 @@
-import { decodeImage } from '../../support/images';
 import {
+  decodeImage,
   findTextColumns,
   getBandHeight,
   getColorName,
-} from '../../support/stampPixels';
+} from '../../support/imageInspection';
 import { createTestRenderer } from '../../support/stampRendering';
 import { createTestServices } from '../../support/testContext';
 

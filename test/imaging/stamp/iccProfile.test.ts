@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { extractIccSegments } from 'src/imaging/jpegSegments';
-import { createSolidJpeg } from '../../support/images';
-import { createTestRenderer, readExif } from '../../support/stampRendering';
+import { readExif } from '../../support/imageInspection';
+import { createSolidJpeg, encodeImage } from '../../support/images';
+import { createTestRenderer } from '../../support/stampRendering';
 import { createTestServices } from '../../support/testContext';
 
 function removeIccProfile(base64) {
@@ -16,9 +17,9 @@ function createUntaggedSkia(skia) {
     const makeSnapshot = surface.makeImageSnapshot.bind(surface);
     surface.makeImageSnapshot = bounds => {
       const image = makeSnapshot(bounds);
-      const encodeImage = image.encodeToBase64.bind(image);
+      const encodeToBase64 = image.encodeToBase64.bind(image);
       image.encodeToBase64 = (...options) =>
-        removeIccProfile(encodeImage(...options));
+        removeIccProfile(encodeToBase64(...options));
       return image;
     };
     return surface;
@@ -42,7 +43,7 @@ async function renderOriginal(
 
 async function createDisplayP3Jpeg() {
   const image = sharp(await createSolidJpeg()).withIccProfile('p3');
-  return new Uint8Array(await image.toBuffer());
+  return encodeImage(image);
 }
 
 async function readIccProfile(bytes) {

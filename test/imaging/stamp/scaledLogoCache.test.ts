@@ -1,6 +1,6 @@
 import { createScaledLogoCache } from 'src/imaging/stamp/scaledLogoCache';
 import { writeTemporaryFile } from '../../../dev/fakes/fileSystem';
-import { createLogoPng } from '../../support/images';
+import { createLogoPng } from '../../support/logoImages';
 import { createTestServices } from '../../support/testContext';
 
 const PORTRAIT = { width: 600, height: 800 };

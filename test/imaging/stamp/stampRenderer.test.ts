@@ -1,12 +1,16 @@
 import sharp from 'sharp';
-import { createSolidJpeg, decodeImage } from '../../support/images';
 import {
   countChangedPixels,
-  createOrientedJpeg,
-  EXIF_ORIENTATIONS,
+  decodeImage,
   getColorName,
-} from '../../support/stampPixels';
-import { createTestRenderer, readExif } from '../../support/stampRendering';
+  readExif,
+} from '../../support/imageInspection';
+import {
+  createOrientedJpeg,
+  createSolidJpeg,
+  EXIF_ORIENTATIONS,
+} from '../../support/images';
+import { createTestRenderer } from '../../support/stampRendering';
 import { createTestServices } from '../../support/testContext';
 
 const LINES = [{ kind: 'dateTime', text: '2027-01-08 14:03:22 -05:00' }];

@@ -1,9 +1,12 @@
 import { buildStampLines } from 'src/domain/stamp/stampLines';
 import { layOutStampLine } from 'src/imaging/stamp/drawStampBand';
 import { createStampFonts } from 'src/imaging/stamp/stampFonts';
-import { decodeImage } from '../../support/images';
-import { createContent, getRowText } from '../../support/stampContent';
-import { countChangedPixels, findTextColumns } from '../../support/stampPixels';
+import {
+  countChangedPixels,
+  decodeImage,
+  findTextColumns,
+} from '../../support/imageInspection';
+import { createTestStampContent, getRowText } from '../../support/stampContent';
 import { createTestRenderer } from '../../support/stampRendering';
 import { createTestServices } from '../../support/testContext';
 
@@ -98,7 +101,7 @@ it('starts right-to-left text at the left margin, like the other rows', async ()
 });
 
 it("keeps the company's leading number out of a right-to-left inspector name", () => {
-  const content = createContent({
+  const content = createTestStampContent({
     inspectorName: 'QA مفتش',
     companyName: '24 Roofing',
   });

@@ -1,11 +1,11 @@
-import { launchInField } from '../../support/fieldConditions';
+import { launchWithDeviceState } from '../../support/deviceState';
 import { START_TIME_MS } from '../../support/testContext';
 
 const CACHE_KEYS = ['1.0000,5.0000', '2.0000,5.0000', '3.0000,5.0000'];
 const [CACHE_KEY] = CACHE_KEYS;
 
 it('puts the address on one line', async () => {
-  const { addressLookup, services } = await launchInField();
+  const { addressLookup, services } = await launchWithDeviceState();
   services.geocoder.getAddress = () => ' Pier 1,\n Harbour ';
 
   expect(await addressLookup.lookUpAddress(CACHE_KEY)).toEqual({
@@ -24,14 +24,14 @@ it.each([
   ],
   ['an unreachable host', { behavior: 'unreachable' }, 'unreachable'],
 ])('classifies %s', async (_description, changes, status) => {
-  const { addressLookup, services } = await launchInField();
+  const { addressLookup, services } = await launchWithDeviceState();
   Object.assign(services.geocoder, changes);
 
   expect(await addressLookup.lookUpAddress(CACHE_KEY)).toEqual({ status });
 });
 
 it('classifies a timeout as unreachable when the device went offline meanwhile', async () => {
-  const { addressLookup, services } = await launchInField();
+  const { addressLookup, services } = await launchWithDeviceState();
   services.geocoder.reverse = async () => {
     services.connectivity.setConnected(false);
     throw new Error('Geocoder request timed out after 10000 ms');
@@ -43,7 +43,7 @@ it('classifies a timeout as unreachable when the device went offline meanwhile',
 });
 
 it('sends nothing while offline', async () => {
-  const { addressLookup, services } = await launchInField({
+  const { addressLookup, services } = await launchWithDeviceState({
     isConnected: false,
   });
 
@@ -53,7 +53,7 @@ it('sends nothing while offline', async () => {
 });
 
 it('sends one request for overlapping lookups of a key', async () => {
-  const { addressLookup, services } = await launchInField();
+  const { addressLookup, services } = await launchWithDeviceState();
 
   addressLookup.lookUpAddress(CACHE_KEY);
   addressLookup.lookUpAddress(CACHE_KEY);
@@ -63,7 +63,7 @@ it('sends one request for overlapping lookups of a key', async () => {
 });
 
 it('answers a resolved key while offline', async () => {
-  const { addressLookup, services } = await launchInField();
+  const { addressLookup, services } = await launchWithDeviceState();
   await addressLookup.lookUpAddress(CACHE_KEY);
 
   services.connectivity.setConnected(false);
@@ -80,7 +80,7 @@ it.each([
 ])(
   'sends requests %s when a reply takes %p ms',
   async (_description, delayMs, expected) => {
-    const { addressLookup, services } = await launchInField();
+    const { addressLookup, services } = await launchWithDeviceState();
     services.geocoder.delayMs = delayMs;
 
     CACHE_KEYS.forEach(cacheKey => addressLookup.lookUpAddress(cacheKey));

@@ -3,14 +3,14 @@ import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { getPhoto } from 'src/operations/photos/updatePhoto';
 import {
   captureAtPosition,
-  launchInField,
+  launchWithDeviceState,
   POSITION_B,
-} from '../../support/fieldConditions';
+} from '../../support/deviceState';
 import { getRowText } from '../../support/stampContent';
 import { createTestServices, launchApp } from '../../support/testContext';
 
 it('sends only the coordinates rounded to 4 decimals', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
   await captureAtPosition(context, { lat: 40.712849, lon: -74.005951 });
 
@@ -25,7 +25,7 @@ it.each([
 ])(
   'with a reply after %p ms, stamps "%s" within 1 s',
   async (delayMs, expected) => {
-    const context = await launchInField();
+    const context = await launchWithDeviceState();
     context.services.geocoder.delayMs = delayMs;
 
     const capture = capturePhoto(context);
@@ -36,7 +36,7 @@ it.each([
 );
 
 it('stores an address that arrives after the stamp is drawn', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   context.services.geocoder.delayMs = 5000;
   const capture = capturePhoto(context);
   await context.services.clock.advanceTime(1000);
@@ -53,7 +53,7 @@ it.each([
 ])(
   'sends nothing for a photo with %s',
   async (_description, location, settings) => {
-    const context = await launchInField({ location });
+    const context = await launchWithDeviceState({ location });
     context.stores.settings.update(settings);
 
     await capturePhoto(context);
@@ -73,7 +73,7 @@ it('has no address in a build without a geocoder', async () => {
 });
 
 it('reuses the address of the cache cell offline, after a restart', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   await capturePhoto(context);
   const restarted = await launchApp(
     await createTestServices({ disk: context.services.disk }),
@@ -86,7 +86,7 @@ it('reuses the address of the cache cell offline, after a restart', async () => 
 });
 
 it('keeps only the cache entries that photos use, after a restart', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   await capturePhoto(context);
   const deletedPhoto = await captureAtPosition(context, POSITION_B);
   await deletePhotos(context, [deletedPhoto.id]);

@@ -1,15 +1,15 @@
 import { refreshOverlayAddress } from 'src/operations/address/refreshOverlayAddress';
 import {
   captureAtPosition,
-  launchInField,
-  moveDevice,
+  launchWithDeviceState,
   POSITION_A,
   POSITION_B,
-} from '../../support/fieldConditions';
+  setDevicePosition,
+} from '../../support/deviceState';
 import { createFix } from '../../support/stampContent';
 
 it('stores the address with the position that it belongs to', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
   await refreshOverlayAddress(context);
 
@@ -25,9 +25,9 @@ it.each([
 ])(
   'after %p ms at a new position, has sent %p requests',
   async (elapsedMs, expected) => {
-    const context = await launchInField();
+    const context = await launchWithDeviceState();
     await refreshOverlayAddress(context);
-    await moveDevice(context, POSITION_B);
+    await setDevicePosition(context, POSITION_B);
     await context.services.clock.advanceTime(elapsedMs - 1000);
 
     await refreshOverlayAddress(context);
@@ -37,7 +37,7 @@ it.each([
 );
 
 it('sends nothing with the address switched off', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   context.stores.settings.update({ showAddress: false });
 
   await refreshOverlayAddress(context);
@@ -49,7 +49,7 @@ it.each([
   ['no fix', null],
   ['an approximate fix', createFix({ accuracyM: 2000 })],
 ])('sends nothing with %s', async (_description, position) => {
-  const context = await launchInField({ location: { position } });
+  const context = await launchWithDeviceState({ location: { position } });
 
   await refreshOverlayAddress(context);
 
@@ -57,7 +57,7 @@ it.each([
 });
 
 it('sends nothing unless the Camera asks', async () => {
-  const { services } = await launchInField();
+  const { services } = await launchWithDeviceState();
 
   await services.clock.advanceTime(30_000);
 
@@ -65,10 +65,10 @@ it('sends nothing unless the Camera asks', async () => {
 });
 
 it('keeps the last address when a lookup fails', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   await refreshOverlayAddress(context);
   context.services.geocoder.behavior = 'refuse';
-  await moveDevice(context, { lat: 40.7129 });
+  await setDevicePosition(context, { lat: 40.7129 });
   await context.services.clock.advanceTime(10_000);
 
   await refreshOverlayAddress(context);
@@ -79,7 +79,7 @@ it('keeps the last address when a lookup fails', async () => {
 });
 
 it('persists no movement history', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
 
   await refreshOverlayAddress(context);
 
@@ -87,7 +87,7 @@ it('persists no movement history', async () => {
 });
 
 it("does not give the overlay's address to a photo in the next cache cell", async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   await refreshOverlayAddress(context);
   context.services.connectivity.setConnected(false);
 

@@ -2,12 +2,12 @@ import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { getPhoto } from 'src/operations/photos/updatePhoto';
 import {
-  launchInField,
-  moveDevice,
+  launchWithDeviceState,
   POSITION_A,
   POSITION_B,
   restoreConnection,
-} from '../../support/fieldConditions';
+  setDevicePosition,
+} from '../../support/deviceState';
 import {
   createTestServices,
   launchApp,
@@ -19,13 +19,13 @@ let services;
 let photo;
 
 beforeEach(async () => {
-  context = await launchInField({ isConnected: false });
+  context = await launchWithDeviceState({ isConnected: false });
   services = context.services;
   photo = await capturePhoto(context);
 });
 
 it('asks about the position of the photo, not that of the device', async () => {
-  await moveDevice(context, POSITION_B);
+  await setDevicePosition(context, POSITION_B);
 
   await restoreConnection(context);
 

@@ -2,6 +2,7 @@ import {
   closeInterruptedTransactions,
   runFileTransaction,
 } from 'src/operations/files/fileTransaction';
+import { failDiskChanges } from '../../support/disk';
 import { createTestContext } from '../../support/testContext';
 
 const OLD_PATH = 'logos/old.png';
@@ -22,14 +23,6 @@ function listFiles() {
   return Array.from(context.services.disk.files.keys(), path =>
     path.replace('/documents/', ''),
   );
-}
-
-function failChanges(failingKind, targetPrefix) {
-  context.services.disk.beforeChange = ({ kind, target }) => {
-    if (kind === failingKind && target.startsWith(targetPrefix)) {
-      throw new Error('EIO');
-    }
-  };
 }
 
 function replaceLogo() {
@@ -63,7 +56,7 @@ it('removes its journal entry', async () => {
 });
 
 it('removes the new file after a failure', async () => {
-  failChanges('write', 'settings:');
+  failDiskChanges(context.services.disk, 'write', 'settings:');
 
   await expect(replaceLogo()).rejects.toThrow('EIO');
   expect(listFiles()).toEqual(['logos/old.png']);
@@ -89,7 +82,7 @@ it.each(['', 'logos', 'logos/', 'logos/..', 'mmkv/records', '../cache/a.jpg'])(
 );
 
 it('completes when the journal cannot be written', async () => {
-  failChanges('write', 'journal:');
+  failDiskChanges(context.services.disk, 'write', 'journal:');
 
   await replaceLogo();
 
@@ -98,7 +91,7 @@ it('completes when the journal cannot be written', async () => {
 
 describe('when the replaced file cannot be removed', () => {
   beforeEach(() => {
-    failChanges('remove', '/documents/');
+    failDiskChanges(context.services.disk, 'remove', '/documents/');
   });
 
   it('resolves with the result of the change', async () => {

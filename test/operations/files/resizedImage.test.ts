@@ -1,4 +1,5 @@
 import { runWithResizedImage } from 'src/operations/files/resizedImage';
+import { listFilePaths } from '../../support/disk';
 import { createSolidJpeg } from '../../support/images';
 import { createTestContext } from '../../support/testContext';
 
@@ -27,7 +28,7 @@ it.each([
     runWithResizedImage(context, SOURCE_PATH, OPTIONS, consume),
   ]);
 
-  expect(Array.from(context.services.disk.files.keys())).toEqual([SOURCE_PATH]);
+  expect(listFilePaths(context)).toEqual([SOURCE_PATH]);
 });
 
 it('resolves with the result of consume when the copy cannot be removed', async () => {

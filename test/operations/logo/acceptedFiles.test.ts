@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { drawShapes } from '../../support/images';
+import { findColorBounds } from '../../support/imageInspection';
+import { drawShapes, encodeImage } from '../../support/images';
 import {
   BLACK,
   BLUE,
@@ -7,12 +8,10 @@ import {
   drawBackground,
   drawRect,
   drawWordmark,
-  encodeImage,
-  findColorBounds,
   RED,
-  renderLogoFile,
   WHITE,
 } from '../../support/logoImages';
+import { renderLogoFile } from '../../support/logos';
 
 const WORDMARK_BOUNDS = { x: 0, y: 0, width: 160, height: 40 };
 

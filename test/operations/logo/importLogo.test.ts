@@ -1,12 +1,13 @@
 import { renderLogo } from 'src/imaging/logo/renderLogo';
 import { importLogo } from 'src/operations/logo/importLogo';
-import { createLogoPng } from '../../support/images';
-import { createPng, drawWordmark } from '../../support/logoImages';
+import { listFilePaths } from '../../support/disk';
 import {
-  createTestContext,
-  importLogoFile,
-  setLogo,
-} from '../../support/testContext';
+  createLogoPng,
+  createPng,
+  drawWordmark,
+} from '../../support/logoImages';
+import { importLogoFile, setLogo } from '../../support/logos';
+import { createTestContext } from '../../support/testContext';
 
 let context;
 
@@ -35,7 +36,7 @@ it.each([
 it('leaves no file behind when an imported logo is not saved', async () => {
   await importLogoFile(context, await createLogoPng());
 
-  expect([...context.services.disk.files.keys()]).toEqual([]);
+  expect(listFilePaths(context)).toEqual([]);
 });
 
 it.each([

@@ -1,16 +1,13 @@
 import { getErrorMessage } from 'src/domain/errorMessages';
-import { createLogoPng, drawShapes } from '../../support/images';
+import { drawShapes, encodeImage } from '../../support/images';
 import {
   createJpeg,
+  createLogoPng,
   createPng,
   drawWordmark,
-  encodeImage,
 } from '../../support/logoImages';
-import {
-  createTestContext,
-  importLogoFile,
-  setLogo,
-} from '../../support/testContext';
+import { importLogoFile, setLogo } from '../../support/logos';
+import { createTestContext } from '../../support/testContext';
 
 const WORDMARK = drawWordmark(41, 43, 400, 200);
 const HEIC_HEADER = '\0\0\0\x18ftypheic\0\0\0\0mif1heic';
@@ -171,13 +168,13 @@ it.each(REFUSALS)(
 it.each(REFUSALS_BEFORE_DECODING)(
   'decodes no pixel of $name',
   async refusal => {
-    const decode = jest.spyOn(
+    const decodeSpy = jest.spyOn(
       context.services.graphics.skia.Image,
       'MakeImageFromEncoded',
     );
 
     await importRefusedFile(refusal);
 
-    expect(decode).not.toHaveBeenCalled();
+    expect(decodeSpy).not.toHaveBeenCalled();
   },
 );

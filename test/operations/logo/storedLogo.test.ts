@@ -6,22 +6,25 @@ import {
 } from 'src/operations/logo/storedLogo';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
-import { createLogoPng, decodeImage } from '../../support/images';
-import { BLUE, RED } from '../../support/logoImages';
+import {
+  failDiskChanges,
+  listFilePaths,
+  readStoredFile,
+} from '../../support/disk';
+import { decodeImage } from '../../support/imageInspection';
+import { BLUE, createLogoPng, RED } from '../../support/logoImages';
+import { importLogoFile, setLogo } from '../../support/logos';
 import {
   createTestContext,
   createTestServices,
-  importLogoFile,
   launchApp,
-  readStoredFile,
-  setLogo,
 } from '../../support/testContext';
 
 let context;
 let firstSettings;
 
 function listLogoFiles() {
-  return [...context.services.disk.files.keys()]
+  return listFilePaths(context)
     .filter(path => path.includes('/logos/'))
     .sort();
 }
@@ -90,16 +93,12 @@ describe('saving', () => {
   });
 });
 
-describe.each(['/logos/', 'settings:'])(
+describe.each(['/documents/logos/', 'settings:'])(
   'when a write to %s fails',
   failingTarget => {
     beforeEach(async () => {
       const source = await loadLogoSource(context);
-      context.services.disk.beforeChange = ({ kind, target }) => {
-        if (kind === 'write' && target.includes(failingTarget)) {
-          throw new Error('EIO');
-        }
-      };
+      failDiskChanges(context.services.disk, 'write', failingTarget);
       await expect(saveLogo(context, source, 'dark')).rejects.toThrow('EIO');
     });
 

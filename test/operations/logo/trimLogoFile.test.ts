@@ -1,4 +1,5 @@
-import { drawShapes } from '../../support/images';
+import { findColorBounds } from '../../support/imageInspection';
+import { drawShapes, encodeImage } from '../../support/images';
 import {
   BLACK,
   BLUE,
@@ -9,13 +10,14 @@ import {
   drawBackground,
   drawRect,
   drawWordmark,
-  encodeImage,
-  findColorBounds,
-  importSource,
-  renderLogoFile,
   WHITE,
 } from '../../support/logoImages';
-import { createTestContext, importLogoFile } from '../../support/testContext';
+import {
+  importLogoFile,
+  importLogoSource,
+  renderLogoFile,
+} from '../../support/logos';
+import { createTestContext } from '../../support/testContext';
 
 const WORDMARK = drawWordmark(40, 120, 400, 80);
 
@@ -101,7 +103,7 @@ describe('trimming', () => {
       drawWordmark(1000, 1100, 2000, 200),
     );
 
-    const { size } = await importSource(file);
+    const { size } = await importLogoSource(file);
 
     expect(size.width / size.height).toBeCloseTo(2, 1);
   });

@@ -4,16 +4,16 @@ import { getPhoto } from 'src/operations/photos/updatePhoto';
 import { waitForDelay } from 'src/operations/time';
 import {
   captureAtPosition,
-  launchInField,
-  leaveAndReturn,
-  moveDevice,
+  launchWithDeviceState,
   POSITION_A,
   POSITION_B,
-} from '../../support/fieldConditions';
+  setDevicePosition,
+  suspendAndResumeApp,
+} from '../../support/deviceState';
+import { readStoredFile } from '../../support/disk';
+import { readExif } from '../../support/imageInspection';
 import { createSolidJpeg } from '../../support/images';
 import { getRowText } from '../../support/stampContent';
-import { readExif } from '../../support/stampRendering';
-import { readStoredFile } from '../../support/testContext';
 
 function getLocationRows(photo) {
   return photo.stampedLines
@@ -22,13 +22,13 @@ function getLocationRows(photo) {
 }
 
 it('keeps the time and the fix of the shutter press when saving takes 3 s', async () => {
-  const context = await launchInField();
+  const context = await launchWithDeviceState();
   const { camera, clock } = context.services;
   const delay = waitForDelay(clock, 3000);
   camera.readFrame = () => delay.then(() => createSolidJpeg());
 
   const capture = capturePhoto(context);
-  await moveDevice(context, POSITION_B);
+  await setDevicePosition(context, POSITION_B);
   await clock.advanceTime(2000);
 
   expect(await capture).toMatchObject({
@@ -38,7 +38,7 @@ it('keeps the time and the fix of the shutter press when saving takes 3 s', asyn
 });
 
 it('marks a mocked fix', async () => {
-  const photo = await captureAtPosition(await launchInField(), {
+  const photo = await captureAtPosition(await launchWithDeviceState(), {
     isMocked: true,
     accuracyM: 0.02,
   });
@@ -51,7 +51,7 @@ it('marks a mocked fix', async () => {
 });
 
 it('stamps an approximate fix with its accuracy and no street address', async () => {
-  const context = await launchInField({ permission: 'approximate' });
+  const context = await launchWithDeviceState({ permission: 'approximate' });
 
   const photo = await captureAtPosition(context, {
     accuracyM: 2000,
@@ -66,10 +66,10 @@ describe('with no fix at the shutter, re-stamped after a fix 20 min later', () =
   let photo;
 
   beforeAll(async () => {
-    context = await launchInField({ location: { position: null } });
+    context = await launchWithDeviceState({ location: { position: null } });
     const { id } = await capturePhoto(context);
     await context.services.clock.advanceTime(1_200_000);
-    await moveDevice(context, POSITION_B);
+    await setDevicePosition(context, POSITION_B);
     await restampPhoto(context, id);
     photo = getPhoto(context, id);
   });
@@ -92,9 +92,9 @@ describe('with no signal after 40 min in the background', () => {
   let photo;
 
   beforeEach(async () => {
-    context = await launchInField();
+    context = await launchWithDeviceState();
     context.services.location.position = null;
-    await leaveAndReturn(context, 2_400_000);
+    await suspendAndResumeApp(context, 2_400_000);
     photo = await capturePhoto(context);
   });
 

@@ -1,18 +1,16 @@
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
-import { createSolidJpeg, decodeImage } from '../../support/images';
-import { ALL_SWITCHES_OFF } from '../../support/stampContent';
+import { readStoredFile } from '../../support/disk';
 import {
   countChangedPixels,
-  createOrientedJpeg,
+  decodeImage,
   getColorName,
-} from '../../support/stampPixels';
-import { readExif } from '../../support/stampRendering';
-import {
-  createTestContext,
-  generateTestReport,
-  readStoredFile,
-  setLogo,
-} from '../../support/testContext';
+  readExif,
+} from '../../support/imageInspection';
+import { createOrientedJpeg, createSolidJpeg } from '../../support/images';
+import { setLogo } from '../../support/logos';
+import { generateTestReport } from '../../support/reports';
+import { ALL_SWITCHES_OFF } from '../../support/stampContent';
+import { createTestContext } from '../../support/testContext';
 
 it('records the time, the fix and the profile', async () => {
   const context = await createTestContext({

@@ -4,14 +4,18 @@ import {
   createThumbnail,
 } from 'src/operations/photos/createThumbnail';
 import { getPhoto, updatePhoto } from 'src/operations/photos/updatePhoto';
-import { createSolidJpeg, decodeImage } from '../../support/images';
+import { readStoredFile } from '../../support/disk';
 import {
-  createOrientedJpeg,
-  EXIF_ORIENTATIONS,
+  decodeImage,
   getBandHeight,
   getColorName,
-} from '../../support/stampPixels';
-import { createTestContext, readStoredFile } from '../../support/testContext';
+} from '../../support/imageInspection';
+import {
+  createOrientedJpeg,
+  createSolidJpeg,
+  EXIF_ORIENTATIONS,
+} from '../../support/images';
+import { createTestContext } from '../../support/testContext';
 
 let context;
 

@@ -1,7 +1,8 @@
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { getReport } from 'src/operations/reports/updateReport';
-import { seedPhoto } from '../../support/pdfPhotos';
-import { seedReport } from '../../support/pdfReports';
+import { listFilePaths } from '../../support/disk';
+import { seedPhoto } from '../../support/photoRecords';
+import { seedReport } from '../../support/reports';
 import { createTestContext } from '../../support/testContext';
 
 let context;
@@ -23,7 +24,7 @@ it('removes only the selected records', async () => {
 it('removes only the files of the selected photos', async () => {
   await deletePhotos(context, ['wall', 'gate']);
 
-  expect(Array.from(context.services.disk.files.keys())).toEqual([
+  expect(listFilePaths(context)).toEqual([
     '/documents/originals/roof.jpg',
     '/documents/stamped/roof.jpg',
     '/documents/thumbnails/roof.jpg',

@@ -6,13 +6,11 @@ import {
 } from 'src/operations/photos/restampPhoto';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
 import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
-import { moveDevice, POSITION_B } from '../../support/fieldConditions';
+import { POSITION_B, setDevicePosition } from '../../support/deviceState';
+import { readStoredFile } from '../../support/disk';
+import { generateTestReport } from '../../support/reports';
 import { ALL_SWITCHES_OFF, getRowText } from '../../support/stampContent';
-import {
-  createTestContext,
-  generateTestReport,
-  readStoredFile,
-} from '../../support/testContext';
+import { createTestContext } from '../../support/testContext';
 
 let context;
 let photo;
@@ -64,7 +62,7 @@ it('ignores later changes of the settings, the time zone and the position', asyn
     clock: '12h',
   });
   context.services.clock.utcOffsetMin = 540;
-  await moveDevice(context, POSITION_B);
+  await setDevicePosition(context, POSITION_B);
 
   await restampPhoto(context, photo.id);
 

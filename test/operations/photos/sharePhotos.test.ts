@@ -2,13 +2,10 @@ import { groupPhotosByDay } from 'src/domain/gallery/photoDays';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
 import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
 import { CancelledError } from 'src/types';
+import { readStoredFile } from '../../support/disk';
 import { createSolidJpeg } from '../../support/images';
-import { seedPhoto } from '../../support/pdfPhotos';
-import {
-  createTestContext,
-  getSharedFiles,
-  readStoredFile,
-} from '../../support/testContext';
+import { seedPhoto } from '../../support/photoRecords';
+import { createTestContext, getSharedFiles } from '../../support/testContext';
 
 const HOUR_MS = 3_600_000;
 

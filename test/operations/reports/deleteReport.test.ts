@@ -1,6 +1,7 @@
 import { deleteReport } from 'src/operations/reports/deleteReport';
-import { seedPhotos } from '../../support/pdfPhotos';
-import { seedReport } from '../../support/pdfReports';
+import { listFilePaths } from '../../support/disk';
+import { seedPhotos } from '../../support/photoRecords';
+import { seedReport } from '../../support/reports';
 import { createTestContext } from '../../support/testContext';
 
 let context;
@@ -20,11 +21,11 @@ it('removes only that record', async () => {
 });
 
 it('removes the PDF and no other file', async () => {
-  const expectedPaths = Array.from(context.services.disk.files.keys());
+  const expectedPaths = listFilePaths(context);
 
   await deleteReport(context, seedReport(context, photos).id);
 
-  expect(Array.from(context.services.disk.files.keys())).toEqual(expectedPaths);
+  expect(listFilePaths(context)).toEqual(expectedPaths);
 });
 
 it('keeps the photos', async () => {

@@ -1,13 +1,13 @@
 import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
 import { generateReport } from 'src/operations/reports/generateReport';
-import { seedPhoto, seedPhotos } from '../../support/pdfPhotos';
+import { readStoredFile } from '../../support/disk';
 import { printPages } from '../../support/pdfReports';
+import { seedPhoto, seedPhotos } from '../../support/photoRecords';
 import {
   createReportDefinition,
-  createTestContext,
   generateTestReport,
-  readStoredFile,
-} from '../../support/testContext';
+} from '../../support/reports';
+import { createTestContext } from '../../support/testContext';
 
 let context;
 let photos;

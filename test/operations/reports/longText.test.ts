@@ -1,14 +1,15 @@
-import { createLogoPng } from '../../support/images';
-import { LONG_TEXT_CASES } from '../../support/pdfLongText';
-import { seedPhotos } from '../../support/pdfPhotos';
+import { createLogoPng } from '../../support/logoImages';
+import { setLogo } from '../../support/logos';
+import { LONG_TEXT_CASES } from '../../support/longText';
+import { POINTS_PER_MM } from '../../support/pdf';
 import {
   findOverlaps,
   getTextRect,
   printPages,
 } from '../../support/pdfReports';
-import { createTestContext, setLogo } from '../../support/testContext';
+import { seedPhotos } from '../../support/photoRecords';
+import { createTestContext } from '../../support/testContext';
 
-const POINTS_PER_MM = 72 / 25.4;
 const MIN_MARGIN_PT = 35;
 const PHOTO_NUMBER = /^\d$/;
 

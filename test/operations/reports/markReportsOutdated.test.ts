@@ -2,9 +2,10 @@ import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import { getReport } from 'src/operations/reports/updateReport';
-import { seedPhoto } from '../../support/pdfPhotos';
-import { SEEDED_PDF_BYTES, seedReport } from '../../support/pdfReports';
-import { createTestContext, readStoredFile } from '../../support/testContext';
+import { readStoredFile } from '../../support/disk';
+import { seedPhoto } from '../../support/photoRecords';
+import { SEEDED_PDF_BYTES, seedReport } from '../../support/reports';
+import { createTestContext } from '../../support/testContext';
 
 let context;
 let photo;
@@ -57,10 +58,10 @@ it.each([
     'a profile change',
     () => context.stores.settings.update({ companyName: 'Southspan' }),
   ],
-])('leaves a report ready after %s', async (_name, applyChange) => {
+])('leaves a report ready after %s', async (_name, runAction) => {
   const { id } = seedReport(context, [photo]);
 
-  await applyChange();
+  await runAction();
 
   expect(getReport(context, id).state).toBe('ready');
 });

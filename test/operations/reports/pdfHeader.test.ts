@@ -1,22 +1,21 @@
-import { resolvePath } from 'src/operations/files/paths';
-import { createLogoPng, drawShapes } from '../../support/images';
-import { LONG_TEXT_CASES } from '../../support/pdfLongText';
-import { seedPhoto } from '../../support/pdfPhotos';
+import { removeStoredFile } from '../../support/disk';
+import { createLogoPng, createPng } from '../../support/logoImages';
+import { setLogo } from '../../support/logos';
+import { LONG_TEXT_CASES } from '../../support/longText';
+import { POINTS_PER_MM } from '../../support/pdf';
 import { getTextRect, printPages } from '../../support/pdfReports';
-import { createTestContext, setLogo } from '../../support/testContext';
+import { seedPhoto } from '../../support/photoRecords';
+import { createTestContext } from '../../support/testContext';
 
-const POINTS_PER_MM = 72 / 25.4;
 const LEFT_MARGIN_PT = 36;
 const TALL_LOGO = { width: 160, height: 480 };
 const SQUARE_LOGO = { width: 480, height: 480 };
 const WIDE_LOGO = { width: 480, height: 60 };
 
-async function createEllipsePng({ width, height }) {
+function createEllipsePng({ width, height }) {
   const ellipse =
     '<ellipse cx="50%" cy="50%" rx="50%" ry="50%" fill="#1D4ED8"/>';
-  return new Uint8Array(
-    await drawShapes(width, height, ellipse).png().toBuffer(),
-  );
+  return createPng(width, height, ellipse);
 }
 
 async function printPage({
@@ -81,9 +80,7 @@ describe('the logo', () => {
   it('is left out when its file is missing', async () => {
     const context = await createTestContext();
     await setLogo(context, await createLogoPng());
-    context.services.disk.files.delete(
-      resolvePath(context, context.stores.settings.get().logoUri),
-    );
+    removeStoredFile(context, context.stores.settings.get().logoUri);
 
     const [page] = await printPages(context, [await seedPhoto(context)]);
 

@@ -1,11 +1,12 @@
-import { seedPhoto, seedPhotos } from '../../support/pdfPhotos';
+import { createLogoPng } from '../../support/logoImages';
+import { setLogo } from '../../support/logos';
 import {
   findOverlaps,
   getTextRect,
   printPages,
 } from '../../support/pdfReports';
-import { createLogoPng } from '../../support/images';
-import { createTestContext, setLogo } from '../../support/testContext';
+import { seedPhoto, seedPhotos } from '../../support/photoRecords';
+import { createTestContext } from '../../support/testContext';
 
 describe.each([
   { paperSize: 'a4', expectedSizePt: [595, 842] },

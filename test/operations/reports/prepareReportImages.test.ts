@@ -1,10 +1,10 @@
 import sharp from 'sharp';
-import { resolvePath } from 'src/operations/files/paths';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { prepareReportImages } from 'src/operations/reports/prepareReportImages';
-import { decodeImage, drawShapes } from '../../support/images';
-import { createDetailedJpeg } from '../../support/pdfImages';
-import { seedPhoto, seedPhotos } from '../../support/pdfPhotos';
+import { removeStoredFile } from '../../support/disk';
+import { decodeImage } from '../../support/imageInspection';
+import { createDetailedJpeg, drawShapes } from '../../support/images';
+import { seedPhoto, seedPhotos } from '../../support/photoRecords';
 import { createTestContext } from '../../support/testContext';
 
 let context;
@@ -83,12 +83,8 @@ it('skips a photo that was deleted', async () => {
 
 it('names the number of a photo whose files are missing', async () => {
   const photos = await seedPhotos(context, 2);
-  context.services.disk.files.delete(
-    resolvePath(context, photos[1].originalUri),
-  );
-  context.services.disk.files.delete(
-    resolvePath(context, photos[1].stampedUri),
-  );
+  removeStoredFile(context, photos[1].originalUri);
+  removeStoredFile(context, photos[1].stampedUri);
 
   await expect(prepareJpegs(photos)).rejects.toMatchObject({
     name: 'ReportPhotoMissingError',

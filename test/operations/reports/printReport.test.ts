@@ -1,9 +1,7 @@
-import { createDetailedJpeg } from '../../support/pdfImages';
-import { seedPhoto, seedPhotos } from '../../support/pdfPhotos';
-import {
-  createTestContext,
-  generateTestReport,
-} from '../../support/testContext';
+import { createDetailedJpeg } from '../../support/images';
+import { seedPhoto, seedPhotos } from '../../support/photoRecords';
+import { generateTestReport } from '../../support/reports';
+import { createTestContext } from '../../support/testContext';
 
 /** Generates a report of 2 pages with a PDF writer whose result has `changes`. */
 async function generateWithResult(changes) {

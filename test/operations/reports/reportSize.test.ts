@@ -1,14 +1,12 @@
 import sharp from 'sharp';
 import { readDiskFile } from '../../../dev/fakes/disk';
 import { writeTemporaryFile } from '../../../dev/fakes/fileSystem';
-import { createDetailedJpeg } from '../../support/pdfImages';
-import { seedPhoto } from '../../support/pdfPhotos';
+import { createDetailedJpeg } from '../../support/images';
+import { setLogo } from '../../support/logos';
 import { printPages, readReportPdf } from '../../support/pdfReports';
-import {
-  createTestContext,
-  generateTestReport,
-  setLogo,
-} from '../../support/testContext';
+import { seedPhoto } from '../../support/photoRecords';
+import { generateTestReport } from '../../support/reports';
+import { createTestContext } from '../../support/testContext';
 
 const LARGE_REPORT_TIMEOUT_MS = 900_000;
 const NOTE = ''.padEnd(500, 'Ballast blocks are seated. ');

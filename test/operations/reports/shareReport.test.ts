@@ -1,8 +1,8 @@
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { saveReportPdf, shareReport } from 'src/operations/reports/shareReport';
 import { MissingFileError } from 'src/types';
-import { seedPhotos } from '../../support/pdfPhotos';
-import { SEEDED_PDF_BYTES, seedReport } from '../../support/pdfReports';
+import { seedPhotos } from '../../support/photoRecords';
+import { SEEDED_PDF_BYTES, seedReport } from '../../support/reports';
 import { createTestContext, getSharedFiles } from '../../support/testContext';
 
 let context;

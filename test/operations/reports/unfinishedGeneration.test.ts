@@ -1,12 +1,15 @@
 import { getReport } from 'src/operations/reports/updateReport';
 import { CancelledError } from 'src/types';
-import { seedPhotos } from '../../support/pdfPhotos';
-import { SEEDED_PDF_BYTES, seedReport } from '../../support/pdfReports';
+import { listFilePaths, readStoredFile } from '../../support/disk';
+import { seedPhotos } from '../../support/photoRecords';
 import {
-  createTestContext,
+  cancelGeneration,
   generateTestReport,
-  readStoredFile,
-} from '../../support/testContext';
+  SEEDED_PDF_BYTES,
+  seedReport,
+  waitForReportQueue,
+} from '../../support/reports';
+import { createTestContext } from '../../support/testContext';
 
 let context;
 let photos;
@@ -22,7 +25,7 @@ function cancelOnCall(service, methodName) {
   return jest
     .spyOn(service, methodName)
     .mockImplementationOnce((...parameters) => {
-      context.stores.reportJobs.getState()['report-1'].cancel();
+      cancelGeneration(context, 'report-1');
       return method(...parameters);
     });
 }
@@ -32,7 +35,7 @@ async function attemptGeneration() {
   const result = await generateTestReport(context, photos, {
     title: 'Site B',
   }).catch(error => error);
-  await context.reportQueue.enqueue(async () => {});
+  await waitForReportQueue(context);
   return result;
 }
 
@@ -64,13 +67,11 @@ describe.each([
 
   it('keeps the previous PDF and adds no file', async () => {
     seedReport(context, photos);
-    const expectedPaths = Array.from(context.services.disk.files.keys());
+    const expectedPaths = listFilePaths(context);
 
     await attemptGeneration();
 
-    expect(Array.from(context.services.disk.files.keys())).toEqual(
-      expectedPaths,
-    );
+    expect(listFilePaths(context)).toEqual(expectedPaths);
   });
 });
 

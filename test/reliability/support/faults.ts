@@ -1,6 +1,6 @@
 import { StorageFullError } from 'src/types';
 import { createFakeDisk } from '../../../dev/fakes/disk';
-import { launchOnDisk } from './phone';
+import { launchAppFromDisk } from '../../support/seededApp';
 
 /** Only removing a file still works: MMKV appends to its file even to remove a key, and names no cause. */
 function failOnFullDisk(disk, { kind, target }, fileWriteError) {
@@ -52,7 +52,7 @@ function snapshotState({ services, stores }) {
 /** Resolves with null when `runOperation` makes no change at `faultIndex`. */
 async function runWithFault(seed, runOperation, fault, faultIndex) {
   const disk = createFakeDisk(seed.disk);
-  const runningApp = await launchOnDisk(disk);
+  const runningApp = await launchAppFromDisk(disk);
   let changeCount = 0;
   let faultPoint = null;
   let stateAtFault = null;
@@ -87,7 +87,7 @@ async function runWithFault(seed, runOperation, fault, faultIndex) {
     error,
     shownPhotos: state.shownPhotos,
     runningApp,
-    restartedApp: await launchOnDisk(state.disk),
+    restartedApp: await launchAppFromDisk(state.disk),
   };
 }
 

@@ -6,8 +6,9 @@ import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
 import { saveNote } from 'src/operations/photos/updatePhoto';
 import { deleteReport } from 'src/operations/reports/deleteReport';
-import { createLogoPng } from '../../support/images';
-import { generateTestReport, setLogo } from '../../support/testContext';
+import { createLogoPng } from '../../support/logoImages';
+import { setLogo } from '../../support/logos';
+import { generateTestReport } from '../../support/reports';
 
 export function resolveAddressesOnline(context) {
   context.services.connectivity.setConnected(true);

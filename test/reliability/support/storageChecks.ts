@@ -1,4 +1,5 @@
 import { resolvePath } from 'src/operations/files/paths';
+import { listFilePaths } from '../../support/disk';
 
 const FILE_TRAILERS = {
   jpg: '\xff\xd9',
@@ -43,9 +44,7 @@ export function listUnreferencedFiles(context) {
   const referencedPaths = listReferencedPaths(context).map(path =>
     resolvePath(context, path),
   );
-  return Array.from(context.services.disk.files.keys()).filter(
-    path => !referencedPaths.includes(path),
-  );
+  return listFilePaths(context).filter(path => !referencedPaths.includes(path));
 }
 
 export function listJournalKeys({ services }) {
@@ -66,7 +65,7 @@ export function listGeneratingReportIds({ stores }) {
   ];
 }
 
-export function listStorageProblems(context) {
+export function listIntegrityViolations(context) {
   return [
     ...listBrokenReferences(context).map(path => `broken reference ${path}`),
     ...listUnreferencedFiles(context).map(path => `unreferenced file ${path}`),

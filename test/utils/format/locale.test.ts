@@ -5,7 +5,7 @@ const SCRIPT = `
   const { buildPhotoFileName } = require('./src/domain/fileNames');
   const { getCacheKey } = require('./src/domain/location/address');
   const { buildStampLines } = require('./src/domain/stamp/stampLines');
-  const photo = require('./test/support/stampContent').createContent({ fixAgeS: 2400 });
+  const photo = require('./test/support/stampContent').createTestStampContent({ fixAgeS: 2400 });
   const [dateTime, position, , status] = buildStampLines(photo).map(line => line.text);
   console.log(JSON.stringify({
     locale: Intl.NumberFormat().resolvedOptions().locale,

@@ -1,8 +1,7 @@
-import { createDefaultSettings } from 'src/domain/settings';
-import { pickStampOptions } from 'src/domain/stamp/stampContent';
 import { buildStampLines } from 'src/domain/stamp/stampLines';
 import { resolvePath } from 'src/operations/files/paths';
 import { createSolidJpeg } from './images';
+import { createTestStampContent } from './stampContent';
 
 /** Returns the record of a photo taken at 2027-01-08 14:03:22 -05:00, whose stamp is up to date. */
 export function createPhotoRecord({
@@ -17,26 +16,17 @@ export function createPhotoRecord({
     thumbnailUri: `thumbnails/${id}.jpg`,
     width: 300,
     height: 400,
-    capturedAt: '2027-01-08T19:03:22.000Z',
-    tzOffsetMin: -300,
-    lat: 40.7128,
-    lon: -74.006,
-    accuracyM: 3.6,
-    altitudeM: 31.2,
-    fixAgeS: 1,
-    isLocationMocked: false,
-    address: '12 Example Street',
-    addressState: 'resolved',
+    ...createTestStampContent(
+      {
+        fixAgeS: 1,
+        note: '',
+        inspectorName: 'Site inspector',
+        companyName: '',
+      },
+      stampOptions,
+    ),
     addressAttemptCount: 0,
     addressAttemptedAt: null,
-    note: '',
-    inspectorName: 'Site inspector',
-    companyName: '',
-    logoUri: null,
-    stampOptions: {
-      ...pickStampOptions(createDefaultSettings(null)),
-      ...stampOptions,
-    },
     stampVersion: 1,
     updatedAt: '2027-01-08T19:03:22.000Z',
     ...changes,

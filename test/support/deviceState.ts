@@ -6,7 +6,7 @@ export const POSITION_A = { lat: 40.7128, lon: -74.006 };
 export const POSITION_B = { lat: 40.758, lon: -73.9855 };
 
 /** Launches the app with a geocoder that answers `Street <lat>`. `location` sets fields of the fake provider. */
-export async function launchInField({
+export async function launchWithDeviceState({
   location = {},
   permission = 'granted',
   isConnected = true,
@@ -20,17 +20,17 @@ export async function launchInField({
 }
 
 /** Moves the device and lets 1 s pass, in which the next fix arrives. */
-export async function moveDevice({ services }, position) {
+export async function setDevicePosition({ services }, position) {
   services.location.position = { ...SAMPLE_POSITION, ...position };
   await services.clock.advanceTime(1000);
 }
 
 export async function captureAtPosition(context, position) {
-  await moveDevice(context, position);
+  await setDevicePosition(context, position);
   return capturePhoto(context);
 }
 
-export async function leaveAndReturn({ services }, durationMs = 0) {
+export async function suspendAndResumeApp({ services }, durationMs = 0) {
   services.appState.setForeground(false);
   await services.clock.advanceTime(durationMs);
   services.appState.setForeground(true);

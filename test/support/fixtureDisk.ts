@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createFakeDisk } from '../../../dev/fakes/disk';
+import { createFakeDisk } from '../../dev/fakes/disk';
 
 /** Returns a disk with the records and the documents in `test/fixtures/<fixtureName>`. */
 export function loadFixtureDisk(fixtureName) {
-  const rootDirectory = path.resolve(__dirname, '../../fixtures', fixtureName);
+  const rootDirectory = path.resolve(__dirname, '../fixtures', fixtureName);
   const listPaths = directory =>
     readdirSync(rootDirectory + directory)
       .filter(name => !name.startsWith('.'))

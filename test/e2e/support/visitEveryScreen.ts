@@ -3,7 +3,7 @@ import type { Settings } from 'src/types';
 import type { AppDriver } from './appDriver';
 import { createUser } from './user';
 
-interface TourStep {
+interface NavigationStep {
   screenName: string;
   /** The controls that lead here from the previous step. */
   taps: (string | RegExp)[];
@@ -11,7 +11,7 @@ interface TourStep {
   lastControl: string | RegExp;
 }
 
-const STEPS: TourStep[] = [
+const STEPS: NavigationStep[] = [
   { screenName: 'Permissions', taps: [], lastControl: 'Go to camera' },
   {
     screenName: 'Camera',

@@ -1,15 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { createMissingThumbnails } from 'src/operations/photos/createThumbnail';
-import { createFakeDisk } from '../../../dev/fakes/disk';
-import { PROJECT_DIRECTORY } from '../../../dev/node/projectFiles';
-import { createLogoPng, createSolidJpeg } from '../../support/images';
-import {
-  createTestServices,
-  generateTestReport,
-  launchApp,
-  setLogo,
-} from '../../support/testContext';
+import { createFakeDisk } from '../../dev/fakes/disk';
+import { PROJECT_DIRECTORY } from '../../dev/node/projectFiles';
+import { createSolidJpeg } from './images';
+import { createLogoPng } from './logoImages';
+import { setLogo } from './logos';
+import { generateTestReport } from './reports';
+import { createTestServices, launchApp } from './testContext';
 
 const FRAME_SIZE = { width: 120, height: 160 };
 const FONT_BYTES = new Uint8Array(
@@ -19,7 +17,7 @@ const FONT_BYTES = new Uint8Array(
 const pdfsByHtml = new Map();
 
 /** These tests launch the app hundreds of times, so they load one font and print each document once. */
-async function createSmallServices(options) {
+async function createLightweightServices(options) {
   const services = await createTestServices(options);
   const { camera, fonts, graphics, pdfWriter } = services;
   const { printPdf } = pdfWriter;
@@ -37,8 +35,8 @@ async function createSmallServices(options) {
 }
 
 /** Launches offline, so that pending addresses stay pending, and waits for the background work. */
-export async function launchOnDisk(disk, options = {}) {
-  const services = await createSmallServices({ disk, ...options });
+export async function launchAppFromDisk(disk, options = {}) {
+  const services = await createLightweightServices({ disk, ...options });
   services.connectivity.setConnected(false);
   const context = await launchApp(services);
   await createMissingThumbnails(context);
@@ -47,7 +45,7 @@ export async function launchOnDisk(disk, options = {}) {
 
 /** Launches on a copy of the disk as it is now, so jobs that still run in `context` cannot reach it. */
 export function restartApp(context) {
-  return launchOnDisk(createFakeDisk(context.services.disk));
+  return launchAppFromDisk(createFakeDisk(context.services.disk));
 }
 
 /**
@@ -55,7 +53,7 @@ export function restartApp(context) {
  * Only the first photo refers to the first logo; the second photo has the current one.
  */
 export async function createSeed() {
-  const context = await launchOnDisk(createFakeDisk());
+  const context = await launchAppFromDisk(createFakeDisk());
   await setLogo(context, await createLogoPng('#EA580C'), 'none');
   const firstPhoto = await capturePhoto(context);
   await setLogo(context, await createLogoPng('#1D4ED8'), 'none');
