@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
-import { readStoredFile } from '../support/disk';
-import { pauseNextCall } from '../support/pausedCalls';
+import { readStoredFile } from '../../../support/disk';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   advanceTime,
   fireViewEvent,
@@ -10,10 +10,10 @@ import {
   queryHeading,
   renderApp,
   tapControls,
-} from '../support/renderApp';
-import { generateTestReport } from '../support/reports';
-import { addPhoto, createScreenContext } from '../support/screenContext';
-import { getSharedFiles } from '../support/testContext';
+} from '../../../support/renderApp';
+import { generateTestReport } from '../../../support/reports';
+import { addPhoto, createScreenContext } from '../../../support/screenContext';
+import { getSharedFiles } from '../../../support/testContext';
 
 let context;
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createLogoPng } from '../support/logoImages';
+import { createLogoPng } from '../../../support/logoImages';
 import {
   getControl,
   getInput,
@@ -8,9 +8,9 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
-import { getOverlayLines } from '../support/screenQueries';
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
+import { getOverlayLines } from '../../../support/screenQueries';
 
 let context;
 

@@ -7,15 +7,15 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
+} from '../../../support/renderApp';
 import {
   addPhoto,
   addPhotos,
   createScreenContext,
   setPhotoCopies,
-} from '../support/screenContext';
-import { getGridCellLabels } from '../support/screenQueries';
-import { getSharedFiles } from '../support/testContext';
+} from '../../../support/screenContext';
+import { getGridCellLabels } from '../../../support/screenQueries';
+import { getSharedFiles } from '../../../support/testContext';
 
 let context;
 

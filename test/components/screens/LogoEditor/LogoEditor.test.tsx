@@ -1,15 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { listFilePaths } from '../support/disk';
-import { createLogoPng, createPng, drawWordmark } from '../support/logoImages';
-import { setLogo } from '../support/logos';
-import { pauseNextCall } from '../support/pausedCalls';
+import { listFilePaths } from '../../../support/disk';
+import {
+  createLogoPng,
+  createPng,
+  drawWordmark,
+} from '../../../support/logoImages';
+import { setLogo } from '../../../support/logos';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   getControl,
   queryControl,
   renderApp,
   tapControls,
-} from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
 
 let context;
 

@@ -1,16 +1,23 @@
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { SAMPLE_POSITION } from '../../dev/fakes/location';
-import { createLogoPng, createPng, drawWordmark } from '../support/logoImages';
-import { setLogo } from '../support/logos';
+import { SAMPLE_POSITION } from '../../../../dev/fakes/location';
+import {
+  createLogoPng,
+  createPng,
+  drawWordmark,
+} from '../../../support/logoImages';
+import { setLogo } from '../../../support/logos';
 import {
   advanceTime,
   applyChange,
   renderApp,
   tapControls,
-} from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
-import { getOverlayLines, getStampedLines } from '../support/screenQueries';
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
+import {
+  getOverlayLines,
+  getStampedLines,
+} from '../../../support/screenQueries';
 
 let context;
 

@@ -1,5 +1,5 @@
-import { createFakeDisk } from '../../dev/fakes/disk';
-import { createFakePdfWriter } from '../../dev/fakes/pdfWriter';
+import { createFakeDisk } from '../../../dev/fakes/disk';
+import { createFakePdfWriter } from '../../../dev/fakes/pdfWriter';
 
 let writer;
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pauseNextCall } from '../support/pausedCalls';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   applyChange,
   doubleTapControl,
@@ -9,8 +9,8 @@ import {
   renderApp,
   setForeground,
   tapControls,
-} from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
 
 let context;
 let camera;

@@ -1,5 +1,5 @@
-import { createFakeDisk } from '../../dev/fakes/disk';
-import { createFakeShare } from '../../dev/fakes/share';
+import { createFakeDisk } from '../../../dev/fakes/disk';
+import { createFakeShare } from '../../../dev/fakes/share';
 
 function createShareWithFile(path) {
   return createFakeShare(

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
-import { pauseNextCall } from '../support/pausedCalls';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   advanceTime,
   applyChange,
@@ -10,10 +10,10 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
-import { generateTestReport } from '../support/reports';
-import { addPhotos, createScreenContext } from '../support/screenContext';
-import { getReportRowLabels, getTexts } from '../support/screenQueries';
+} from '../../../support/renderApp';
+import { generateTestReport } from '../../../support/reports';
+import { addPhotos, createScreenContext } from '../../../support/screenContext';
+import { getReportRowLabels, getTexts } from '../../../support/screenQueries';
 
 let context;
 let photos;

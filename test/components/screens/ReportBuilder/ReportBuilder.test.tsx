@@ -8,13 +8,13 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
+} from '../../../support/renderApp';
 import {
   addPhoto,
   addPhotos,
   createScreenContext,
-} from '../support/screenContext';
-import { getReportRowLabels } from '../support/screenQueries';
+} from '../../../support/screenContext';
+import { getReportRowLabels } from '../../../support/screenQueries';
 
 async function openBuilder(settings = {}) {
   const context = await createScreenContext(settings);

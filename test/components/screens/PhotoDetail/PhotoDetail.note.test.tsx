@@ -8,9 +8,9 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
-import { getStampedLines } from '../support/screenQueries';
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
+import { getStampedLines } from '../../../support/screenQueries';
 
 let context;
 

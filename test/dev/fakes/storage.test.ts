@@ -1,7 +1,7 @@
 import { StorageFullError } from 'src/types';
-import { createFakeDisk } from '../../dev/fakes/disk';
-import { createFakeFileSystem } from '../../dev/fakes/fileSystem';
-import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage';
+import { createFakeDisk } from '../../../dev/fakes/disk';
+import { createFakeFileSystem } from '../../../dev/fakes/fileSystem';
+import { createFakeKeyValueStorage } from '../../../dev/fakes/keyValueStorage';
 
 const FOUR_BYTES_BASE64 = 'AQIDBA==';
 

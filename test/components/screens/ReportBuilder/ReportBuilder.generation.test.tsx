@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
-import { pauseNextCall } from '../support/pausedCalls';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   applyChange,
   doubleTapControl,
@@ -9,8 +9,8 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
-import { addPhotos, createScreenContext } from '../support/screenContext';
+} from '../../../support/renderApp';
+import { addPhotos, createScreenContext } from '../../../support/screenContext';
 
 let context;
 let photos;

@@ -1,7 +1,7 @@
 import { MissingFileError } from 'src/types';
-import { createFakeDisk } from '../../dev/fakes/disk';
-import { createFakeGraphics } from '../../dev/fakes/graphics';
-import { loadSkia } from '../../dev/node/loadSkia';
+import { createFakeDisk } from '../../../dev/fakes/disk';
+import { createFakeGraphics } from '../../../dev/fakes/graphics';
+import { loadSkia } from '../../../dev/node/loadSkia';
 
 let skia;
 

@@ -6,7 +6,7 @@ import {
   ALL_SWITCHES_OFF,
   createTestStampContent,
   NO_LOCATION,
-} from '../support/stampContent';
+} from '../../../support/stampContent';
 
 function createPhoto(changes = {}, optionChanges = {}) {
   return {

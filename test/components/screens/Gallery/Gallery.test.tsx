@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { saveNote } from 'src/operations/photos/updatePhoto';
-import { removeStoredFile } from '../support/disk';
-import { pauseNextCall } from '../support/pausedCalls';
+import { removeStoredFile } from '../../../support/disk';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   applyChange,
   doubleTapControl,
@@ -11,9 +11,9 @@ import {
   renderApp,
   tapControls,
   typeText,
-} from '../support/renderApp';
-import { addPhoto, createScreenContext } from '../support/screenContext';
-import { getGridCellLabels, getTexts } from '../support/screenQueries';
+} from '../../../support/renderApp';
+import { addPhoto, createScreenContext } from '../../../support/screenContext';
+import { getGridCellLabels, getTexts } from '../../../support/screenQueries';
 
 const SEARCH_LABEL = 'Search notes and addresses';
 

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createAppContext } from 'src/operations/appContext';
-import { pauseNextCall } from '../support/pausedCalls';
+import { pauseNextCall } from './support/pausedCalls';
 import {
   applyChange,
   getControl,
   queryHeading,
   renderApp,
   tapControls,
-} from '../support/renderApp';
-import { generateTestReport } from '../support/reports';
-import { addPhoto, createScreenContext } from '../support/screenContext';
+} from './support/renderApp';
+import { generateTestReport } from './support/reports';
+import { addPhoto, createScreenContext } from './support/screenContext';
 
 let context;
 

@@ -4,8 +4,8 @@ import {
   renderApp,
   setForeground,
   tapControls,
-} from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
 
 async function renderOnboarding(promptResults = {}, serviceChanges = {}) {
   const context = await createScreenContext(

@@ -3,9 +3,12 @@ import {
   queryHeading,
   renderApp,
   tapControls,
-} from '../support/renderApp';
-import { createScreenContext, setPhotoCopies } from '../support/screenContext';
-import { getReportRowLabels } from '../support/screenQueries';
+} from '../../../support/renderApp';
+import {
+  createScreenContext,
+  setPhotoCopies,
+} from '../../../support/screenContext';
+import { getReportRowLabels } from '../../../support/screenQueries';
 
 async function openPicker(photoCount) {
   const context = await createScreenContext();

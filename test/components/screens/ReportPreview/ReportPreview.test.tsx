@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { saveNote } from 'src/operations/photos/updatePhoto';
-import { pauseNextCall } from '../support/pausedCalls';
+import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   fireViewEvent,
   getControl,
   queryHeading,
   renderApp,
   tapControls,
-} from '../support/renderApp';
-import { generateTestReport } from '../support/reports';
-import { addPhotos, createScreenContext } from '../support/screenContext';
-import { getSharedFiles } from '../support/testContext';
+} from '../../../support/renderApp';
+import { generateTestReport } from '../../../support/reports';
+import { addPhotos, createScreenContext } from '../../../support/screenContext';
+import { getSharedFiles } from '../../../support/testContext';
 
 let context;
 let report;

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { SAMPLE_POSITION } from '../../dev/fakes/location';
-import { advanceTime, renderApp, tapControls } from '../support/renderApp';
-import { createScreenContext } from '../support/screenContext';
+import { SAMPLE_POSITION } from '../../../../dev/fakes/location';
+import {
+  advanceTime,
+  renderApp,
+  tapControls,
+} from '../../../support/renderApp';
+import { createScreenContext } from '../../../support/screenContext';
 
 let context;
 let location;

@@ -2,7 +2,7 @@ import {
   getGpsStatus,
   getLocationWarning,
 } from 'src/components/screens/Camera/locationDisplay';
-import { createFix } from '../support/stampContent';
+import { createFix } from '../../../support/stampContent';
 
 function createSnapshot(changes) {
   return {
