@@ -35,6 +35,11 @@ describe('after a photo of a report is deleted', () => {
 
     const { lastHtml } = context.services.pdfWriter;
     expect(lastHtml.match(/Loose tile|Rusty beam/g)).toEqual(['Rusty beam']);
+  });
+
+  it('clears the flag when the report is regenerated', async () => {
+    await tapControls('Options for Site A', 'Regenerate');
+
     expect(screen.queryByText('Needs regenerating')).toBeNull();
   });
 });

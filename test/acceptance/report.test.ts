@@ -18,7 +18,7 @@ async function captureWithNote(context, note, lat = SAMPLE_POSITION.lat) {
   return photo;
 }
 
-describe('check 6: a report of 2 of 3 photos at 1 per page', () => {
+describe('a report of 2 of 3 photos at 1 per page', () => {
   let pages;
 
   beforeAll(async () => {
@@ -49,7 +49,7 @@ describe('check 6: a report of 2 of 3 photos at 1 per page', () => {
   });
 });
 
-it('check 7: Share opens the share sheet with the PDF', async () => {
+it('opens the share sheet with the PDF', async () => {
   const context = await createTestContext();
   const report = await generateTestReport(context, [
     await capturePhoto(context),
@@ -66,7 +66,7 @@ it('check 7: Share opens the share sheet with the PDF', async () => {
   ]);
 });
 
-describe('check 9: deleting a photo of a report', () => {
+describe('deleting a photo of a report', () => {
   let context;
 
   beforeEach(async () => {

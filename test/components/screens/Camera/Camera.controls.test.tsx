@@ -29,13 +29,21 @@ describe('the shutter', () => {
     expect(context.stores.photos.getAll()).toHaveLength(1);
   });
 
-  it('is disabled while the photo is saved', async () => {
+  it('shows that the photo is being saved', async () => {
     await renderApp(context);
     pauseNextCall(camera, 'readFrame');
 
     await tapControls('Take photo');
 
     expect(screen.getByText('Saving photo…')).toBeOnTheScreen();
+  });
+
+  it('is disabled while the photo is saved', async () => {
+    await renderApp(context);
+    pauseNextCall(camera, 'readFrame');
+
+    await tapControls('Take photo');
+
     expect(getControl('Take photo')).toBeDisabled();
   });
 

@@ -126,12 +126,19 @@ describe('with many photos', () => {
     expect(getControl('Create report')).toBeEnabled();
   });
 
-  it('refuses a report of 101 photos and says how many to deselect', async () => {
+  it('refuses a report of 101 photos', async () => {
     await startSelecting(101);
 
     await tapControls('Select day: Today');
 
     expect(getControl('Create report')).toBeDisabled();
+  });
+
+  it('says how many of 101 photos to deselect', async () => {
+    await startSelecting(101);
+
+    await tapControls('Select day: Today');
+
     expect(
       screen.getByText(
         'A report holds up to 100 photos. Deselect 1 to continue.',

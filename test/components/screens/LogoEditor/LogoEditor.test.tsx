@@ -122,7 +122,13 @@ describe('with a saved logo', () => {
     expect(getStoredState()).toEqual(savedState);
   });
 
-  it('previews a background without reading a file again', async () => {
+  it('previews a background', async () => {
+    await tapControls('Dark');
+
+    expect(getPreviewUri()).not.toBe(savedPreviewUri);
+  });
+
+  it('reads no file to preview a background', async () => {
     const loadImageData = jest.spyOn(
       context.services.graphics,
       'loadImageData',
@@ -130,7 +136,6 @@ describe('with a saved logo', () => {
 
     await tapControls('Dark');
 
-    expect(getPreviewUri()).not.toBe(savedPreviewUri);
     expect(loadImageData).not.toHaveBeenCalled();
   });
 

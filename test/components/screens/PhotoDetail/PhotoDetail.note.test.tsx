@@ -46,10 +46,13 @@ it('keeps a trailing space while the user types', async () => {
   expect(getInput('Note').props.value).toBe('Loose ');
 });
 
-it('stops at 500 characters and says so', async () => {
+it('stops at 500 characters', () => {
+  expect(getInput('Note')).toHaveProp('maxLength', 500);
+});
+
+it('says that the limit is reached at 500 characters', async () => {
   await typeText('Note', 'a'.repeat(500));
 
-  expect(getInput('Note')).toHaveProp('maxLength', 500);
   expect(screen.getByText('Limit reached · 500 / 500')).toBeOnTheScreen();
 });
 
@@ -82,8 +85,11 @@ describe('after a failed save', () => {
     await typeText('Note', 'Loose tile');
   });
 
-  it('keeps the text and shows the failure', () => {
+  it('keeps the text', () => {
     expect(getInput('Note')).toHaveDisplayValue('Loose tile');
+  });
+
+  it('shows the failure', () => {
     expect(screen.getByText(/^Your note isn’t saved yet/)).toBeOnTheScreen();
   });
 
@@ -93,6 +99,13 @@ describe('after a failed save', () => {
     await tapControls('Save note');
 
     expect(getStoredNote()).toBe('Loose tile');
+  });
+
+  it('hides "Save note" once it is saved', async () => {
+    context.services.disk.freeBytes = 1_000_000_000;
+
+    await tapControls('Save note');
+
     expect(queryControl('Save note')).toBeNull();
   });
 

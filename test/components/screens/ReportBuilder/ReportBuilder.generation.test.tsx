@@ -94,13 +94,21 @@ it('says that an outdated stamp was drawn first', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps the form and saves no report on Cancel', async () => {
+it('keeps the form on Cancel', async () => {
   const { resumeCall } = pauseNextCall(pdfWriter, 'printPdf');
 
   await tapControls('Generate', 'Cancel');
   await applyChange(resumeCall);
 
   expect(getInput('Title')).toHaveDisplayValue(/Site A/);
+});
+
+it('saves no report on Cancel', async () => {
+  const { resumeCall } = pauseNextCall(pdfWriter, 'printPdf');
+
+  await tapControls('Generate', 'Cancel');
+  await applyChange(resumeCall);
+
   expect(getReports()).toEqual([]);
 });
 

@@ -103,12 +103,19 @@ it('keeps the title while photos are added', async () => {
   expect(getInput('Title')).toHaveDisplayValue('Site A');
 });
 
-it('disables Generate with no photos', async () => {
+it('says so when the report has no photos', async () => {
   await openBuilder();
 
   await tapControls('Remove photo 3', 'Remove photo 2', 'Remove photo 1');
 
   expect(screen.getByText('No photos in this report')).toBeOnTheScreen();
+});
+
+it('disables Generate with no photos', async () => {
+  await openBuilder();
+
+  await tapControls('Remove photo 3', 'Remove photo 2', 'Remove photo 1');
+
   expect(getControl('Generate')).toBeDisabled();
 });
 
@@ -124,7 +131,7 @@ it.each([
 });
 
 it.each([true, false])(
-  'starts the coordinates line as %s when the photos’ stamp switch is',
+  'starts the coordinates line as %s, like the photos’ stamp switch',
   async showCoords => {
     await openBuilder({ showCoords });
 

@@ -66,13 +66,20 @@ it('shows a loading message until the viewer has loaded', async () => {
   expect(loadingMessage).not.toBeOnTheScreen();
 });
 
+it('says so when the viewer fails', async () => {
+  await openPreview();
+
+  await fireViewEvent(screen.getByTestId('pdf-viewer'), 'error');
+
+  expect(queryHeading('Can’t show this PDF here')).toBeOnTheScreen();
+});
+
 it('still shares after the viewer fails', async () => {
   await openPreview();
 
   await fireViewEvent(screen.getByTestId('pdf-viewer'), 'error');
   await tapControls('Share');
 
-  expect(queryHeading('Can’t show this PDF here')).toBeOnTheScreen();
   expect(getSharedFiles(context)[0].name).toBe('Site A 2027-01-08.pdf');
 });
 
@@ -102,12 +109,19 @@ it('closes when the report is deleted', async () => {
   expect(queryHeading('No reports yet')).toBeOnTheScreen();
 });
 
-it('opens the PDF but disables Regenerate when no photos are left', async () => {
+it('opens the PDF when no photos are left', async () => {
   await deletePhotos(context, report.photoIds);
 
   await openPreview();
 
   expect(screen.getByTestId('pdf-viewer')).toBeOnTheScreen();
+});
+
+it('disables Regenerate when no photos are left', async () => {
+  await deletePhotos(context, report.photoIds);
+
+  await openPreview();
+
   expect(getControl('Regenerate')).toBeDisabled();
 });
 

@@ -50,6 +50,17 @@ it('lists a report made from "New report" first', async () => {
   expect(getListedTitles()).toEqual(['Site B', 'Site A']);
 });
 
+it('marks a report that has no photos left', async () => {
+  await deletePhotos(
+    context,
+    photos.map(photo => photo.id),
+  );
+
+  await openReports();
+
+  expect(screen.getByText('No photos left')).toBeOnTheScreen();
+});
+
 it('disables Regenerate when no photos are left', async () => {
   await deletePhotos(
     context,
@@ -59,7 +70,6 @@ it('disables Regenerate when no photos are left', async () => {
 
   await tapControls('Options for Site A');
 
-  expect(screen.getByText('No photos left')).toBeOnTheScreen();
   expect(getControl('Regenerate')).toBeDisabled();
 });
 
@@ -139,10 +149,15 @@ describe('Delete', () => {
     await tapControls('Options for Site A', 'Delete');
   });
 
-  it('removes the report and keeps its photos', async () => {
+  it('removes the report', async () => {
     await tapControls('Delete');
 
     expect(queryHeading('No reports yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the report’s photos', async () => {
+    await tapControls('Delete');
+
     expect(context.stores.photos.getAll()).toHaveLength(2);
   });
 

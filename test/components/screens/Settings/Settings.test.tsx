@@ -81,7 +81,7 @@ it('previews unsaved edits in the stamp', async () => {
   );
 });
 
-it('keeps the form open and says so when saving fails', async () => {
+it('says so when saving fails', async () => {
   await typeText('Company', 'Northspan');
   context.services.disk.freeBytes = 0;
 
@@ -90,6 +90,14 @@ it('keeps the form open and says so when saving fails', async () => {
   expect(
     screen.getByText('Your settings couldn’t be saved. Try again.'),
   ).toBeOnTheScreen();
+});
+
+it('keeps the form open when saving fails', async () => {
+  await typeText('Company', 'Northspan');
+  context.services.disk.freeBytes = 0;
+
+  await tapControls('Save');
+
   expect(getInput('Company')).toHaveDisplayValue('Northspan');
 });
 
@@ -132,7 +140,7 @@ describe('with unsaved changes', () => {
     expect(getInput('Company')).toHaveDisplayValue('');
   });
 
-  it('saves a logo at once and keeps the changes unsaved in the form', async () => {
+  it('saves a logo at once, without them', async () => {
     const logoPng = await createLogoPng();
     context.services.imagePicker.chooseFile = async () => logoPng;
 
@@ -142,6 +150,14 @@ describe('with unsaved changes', () => {
       companyName: '',
       logoUri: expect.any(String),
     });
+  });
+
+  it('keeps them in the form when a logo is saved', async () => {
+    const logoPng = await createLogoPng();
+    context.services.imagePicker.chooseFile = async () => logoPng;
+
+    await tapControls('Company logo', 'Choose logo', 'Use this logo');
+
     expect(getInput('Company')).toHaveDisplayValue('Northspan');
   });
 
