@@ -1,9 +1,10 @@
+import sharp from 'sharp';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { getPhoto } from 'src/operations/photos/updatePhoto';
 import { readStoredFile } from '../support/disk';
 import { decodeImage, findColorBounds } from '../support/imageInspection';
-import { createSolidJpeg } from '../support/images';
+import { createSolidJpeg, encodeImage } from '../support/images';
 import {
   BLACK,
   BLUE,
@@ -20,7 +21,8 @@ import { generateTestReport } from '../support/reports';
 import { createTestContext } from '../support/testContext';
 
 /** In a 600 × 800 photo, the logo ends above this row and the band starts below it. */
-const LOGO_AREA_HEIGHT = 200;
+const LOGO_AREA_HEIGHT_PX = 200;
+const EMBEDDED_PNG_PATTERN = /(?<=image\/png;base64,)[\w+/=]+/g;
 
 let context;
 
@@ -32,7 +34,7 @@ async function findLogoBounds(photo, color) {
   return findColorBounds(
     await decodeImage(readStampedFile(photo)),
     color,
-    LOGO_AREA_HEIGHT,
+    LOGO_AREA_HEIGHT_PX,
   );
 }
 
@@ -202,10 +204,30 @@ describe('in a report', () => {
 
     const html = await generateHtml();
 
-    expect(html.match(/(?<=image\/png;base64,)[\w+/=]+/g)).toEqual([
+    expect(html.match(EMBEDDED_PNG_PATTERN)).toEqual([
       Buffer.from(file).toString('base64'),
     ]);
   });
+
+  it.each([WHITE, BLACK])(
+    'keeps a %s wordmark legible on white paper',
+    async logoColor => {
+      await setLogo(
+        context,
+        await createPng(400, 100, drawWordmark(0, 0, 400, 100, logoColor)),
+      );
+
+      const [pngBase64] = (await generateHtml()).match(EMBEDDED_PNG_PATTERN);
+
+      const printedLogo = sharp(Buffer.from(pngBase64, 'base64')).flatten({
+        background: WHITE,
+      });
+      const image = await decodeImage(await encodeImage(printedLogo));
+      const [letterLevel] = image.getPixel(256, image.height / 2);
+      const [gapLevel] = image.getPixel(165, image.height / 2);
+      expect(Math.abs(letterLevel - gapLevel)).toBeGreaterThan(220);
+    },
+  );
 
   it('takes the brand colour from the logo', async () => {
     await setLogo(context, await createLogoPng(RED));

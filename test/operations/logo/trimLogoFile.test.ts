@@ -168,6 +168,17 @@ describe('scaling', () => {
     },
   );
 
+  it('keeps the transparency of a 2000 × 500 PNG', async () => {
+    const file = await createPng(2000, 500, drawWordmark(0, 0, 2000, 500));
+
+    const logo = await renderLogoFile(file, 'none');
+
+    expect({
+      letterAlpha: logo.getPixel(50, 64)[3],
+      gapAlpha: logo.getPixel(150, 64)[3],
+    }).toEqual({ letterAlpha: 255, gapAlpha: 0 });
+  });
+
   it('averages fine stripes instead of aliasing them', async () => {
     const stripes = Array.from({ length: 1500 }, (_, index) =>
       drawRect(2 * index, 0, 1, 600),

@@ -3,6 +3,7 @@ import { SAMPLE_POSITION } from '../../../../dev/fakes/location';
 import {
   advanceTime,
   renderApp,
+  setForeground,
   tapControls,
 } from '../../../support/renderApp';
 import { createScreenContext } from '../../../support/screenContext';
@@ -42,6 +43,28 @@ describe('the GPS badge', () => {
       expect(screen.getByRole('status')).toHaveAccessibleName(expectedName);
     },
   );
+
+  it('stays Fixed while the device is stationary for 60 s', async () => {
+    await renderApp(context);
+
+    await advanceTime(context, 60_000);
+
+    expect(screen.getByRole('status')).toHaveAccessibleName('GPS: Fixed ±4 m');
+  });
+
+  it.each([3_600_000, -3_600_000])(
+    'settles on Fixed when live fixes are %i ms off the device clock',
+    async clockSkewMs => {
+      location.clockSkewMs = clockSkewMs;
+      await renderApp(context);
+
+      await advanceTime(context, 1000);
+
+      expect(screen.getByRole('status')).toHaveAccessibleName(
+        'GPS: Fixed ±4 m',
+      );
+    },
+  );
 });
 
 describe('the location warning', () => {
@@ -65,6 +88,18 @@ describe('the location warning', () => {
     await renderApp(context);
 
     await tapControls(/Allow location/);
+
+    expect(screen.queryByText(/Location is off/)).toBeNull();
+  });
+
+  it('closes on return from the system settings where location was allowed', async () => {
+    const { permissions } = context.services;
+    permissions.statuses.location = 'denied';
+    await renderApp(context);
+    await setForeground(context, false);
+
+    permissions.statuses.location = 'granted';
+    await setForeground(context, true);
 
     expect(screen.queryByText(/Location is off/)).toBeNull();
   });

@@ -35,6 +35,7 @@ export default function LogoRow({ onPress }: LogoRowProps): ReactElement {
       style={styles.row}
     >
       <View
+        testID="logo-tile"
         style={[
           styles.tile,
           { backgroundColor, borderColor: colors.outlineVariant },
