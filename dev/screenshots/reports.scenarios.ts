@@ -1,5 +1,5 @@
 import type { Route } from '@playwright/test';
-import { addPhotoCopies } from '../../test/e2e/support/user';
+import { addPhotoCopies } from '../../test/e2e/support/addPhotoCopies';
 import {
   suspendImageReads,
   updateAllPhotos,

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support';
-import { addPhotoCopies, createUser } from './support/user';
+import { addPhotoCopies } from './support/addPhotoCopies';
+import { createUser } from './support/user';
 
 async function openBuilderWithToday(page: Page): Promise<void> {
   const { tapControl } = createUser(page);

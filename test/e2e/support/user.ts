@@ -46,22 +46,3 @@ export function createUser(page: Page): User {
     },
   };
 }
-
-/** Adds `copyCount` records that share the newest photo's files. */
-export function addPhotoCopies(page: Page, copyCount: number): Promise<void> {
-  return page.evaluate(count => {
-    const { photos } = window.preview.context.stores;
-    const [newest] = photos
-      .getAll()
-      .sort((first, second) =>
-        second.capturedAt.localeCompare(first.capturedAt),
-      );
-    for (let number = 1; number <= count; number++) {
-      const id = `copy-${number}`;
-      const capturedAt = new Date(
-        Date.parse(newest.capturedAt) + number,
-      ).toISOString();
-      photos.save(id, { ...newest, id, capturedAt });
-    }
-  }, copyCount);
-}

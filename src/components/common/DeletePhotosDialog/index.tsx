@@ -23,9 +23,8 @@ function describeAffectedReports(reports: Report[]): string {
   const otherCount = reports.length - titles.length;
   const others =
     otherCount > 0 ? ` and ${formatCount(otherCount, 'other report')}` : '';
-  return `Used in ${titles.join(
-    ', ',
-  )}${others}. Existing PDFs are kept, but will be out of date.`;
+  const reportNames = titles.join(', ') + others;
+  return `Used in ${reportNames}. Existing PDFs are kept, but will be out of date.`;
 }
 
 export default function DeletePhotosDialog({

@@ -48,7 +48,7 @@ export default function ReportBuilder({
   const discardGuard = useDiscardGuard(
     form.formState.isDirty || (isNewReport && photoIds.length > 1),
   );
-  const discarding = useJob('deleteReport');
+  const deleteJob = useJob('deleteReport');
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   function generateReport(values: ReportFormValues): void {
@@ -65,7 +65,7 @@ export default function ReportBuilder({
   function discardChanges(): void {
     if (isNewReport) {
       // A failed attempt has stored the report.
-      discarding.run(() => deleteReport(context, reportId));
+      deleteJob.run(() => deleteReport(context, reportId));
     }
     discardGuard.prompt?.onDiscard();
   }
