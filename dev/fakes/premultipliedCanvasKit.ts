@@ -36,9 +36,9 @@ export function createPremultipliedCanvasKit(canvasKit: CanvasKit): CanvasKit {
     return image ?? canvasKit.MakeImageFromEncoded(bytes);
   }
 
-  return {
-    ...canvasKit,
+  // CanvasKit replaces its HEAPU8 view when its memory grows, so a copy would keep a detached one.
+  return Object.assign(Object.create(canvasKit), {
     MakeSurface: makeSurface,
     MakeImageFromEncoded: decodeImage,
-  };
+  });
 }
