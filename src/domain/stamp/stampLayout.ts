@@ -1,6 +1,5 @@
 import { fitAspectRatio, limitLongEdge } from 'src/domain/geometry';
 import type { PoppinsWeight, Rect, Size, StampLineKind } from 'src/types';
-import { hasRightToLeftCharacter } from './textDirection';
 
 const FONT_SIZE_TO_IMAGE_HEIGHT = 0.025;
 const MAX_LOGO_TO_IMAGE_WIDTH = 0.15;
@@ -73,10 +72,4 @@ export function getLogoRect(imageSize: Size, logoAspectRatio: number): Rect {
 /** A rule separates the note from the rows above it. */
 export function hasRuleAbove(kind: StampLineKind, rowIndex: number): boolean {
   return kind === 'note' && rowIndex > 0;
-}
-
-/** The first letter sets the paragraph direction, as `dir="auto"` does in HTML. */
-export function isRightToLeft(text: string): boolean {
-  const firstLetter = text.match(/\p{L}/u)?.[0] ?? '';
-  return hasRightToLeftCharacter(firstLetter);
 }

@@ -2,8 +2,14 @@ const RTL_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-export function hasRightToLeftCharacter(text: string): boolean {
+function hasRightToLeftCharacter(text: string): boolean {
   return RTL_CHARACTER.test(text);
+}
+
+/** The first letter sets the paragraph direction, as `dir="auto"` does in HTML. */
+export function isRightToLeft(text: string): boolean {
+  const firstLetter = text.match(/\p{L}/u)?.[0] ?? '';
+  return hasRightToLeftCharacter(firstLetter);
 }
 
 /**

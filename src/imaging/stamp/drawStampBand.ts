@@ -3,10 +3,10 @@ import { findCharacterBoundary } from 'src/domain/stamp/characterBoundary';
 import {
   getStampMetrics,
   hasRuleAbove,
-  isRightToLeft,
   STAMP_COLORS,
   STAMP_LINE_STYLES,
 } from 'src/domain/stamp/stampLayout';
+import { isRightToLeft } from 'src/domain/stamp/textDirection';
 import type { Size, SkiaApi, StampLine } from 'src/types';
 import {
   TEXT_ALIGN_LEFT,

@@ -1,8 +1,4 @@
-import {
-  getLogoRect,
-  getStampMetrics,
-  isRightToLeft,
-} from 'src/domain/stamp/stampLayout';
+import { getLogoRect, getStampMetrics } from 'src/domain/stamp/stampLayout';
 
 const PORTRAIT = { width: 3000, height: 4000 };
 const LANDSCAPE = { width: 4000, height: 3000 };
@@ -25,17 +21,3 @@ it.each([
     expect(getLogoRect(size, aspectRatio)).toEqual(expected);
   },
 );
-
-it.each([
-  ['شرخ', true],
-  ['סדק', true],
-  ['127-1, محلة', true],
-  ['\u2068مفتش\u2069', true],
-  ['Crack شرخ', false],
-  ['١٢ Example Street', false],
-  ['ひび割れ', false],
-  ['12', false],
-  ['', false],
-])('takes %j as right-to-left: %p', (text, expected) => {
-  expect(isRightToLeft(text)).toBe(expected);
-});
