@@ -6,7 +6,7 @@ import { writeTemporaryFile } from './fileSystem';
 interface FakeCameraState extends CameraStatus {
   /** The image that the preview shows. */
   previewUri: string | null;
-  rotation: UiRotation;
+  rotationDegrees: UiRotation;
 }
 
 export interface FakeCamera extends Camera {
@@ -23,7 +23,7 @@ export function createFakeCamera(disk: FakeDisk): FakeCamera {
       state: 'ready',
       hasFlash: true,
       previewUri: null,
-      rotation: 0,
+      rotationDegrees: 0,
     })),
     readFrame: () =>
       Promise.reject(new Error('FakeCamera.readFrame is not set')),

@@ -14,7 +14,9 @@ export function createFakeCameraPreview(
     onRotationChange,
     style,
   }: CameraPreviewProps): ReactElement {
-    const { state, hasFlash, previewUri, rotation } = useStore(camera.device);
+    const { state, hasFlash, previewUri, rotationDegrees } = useStore(
+      camera.device,
+    );
 
     useEffect(() => {
       const isStopped = state === 'ready' && !isActive;
@@ -24,10 +26,15 @@ export function createFakeCameraPreview(
       });
     }, [state, hasFlash, position, isActive, onStatusChange]);
 
-    useEffect(() => onRotationChange(rotation), [rotation, onRotationChange]);
+    useEffect(
+      () => onRotationChange(rotationDegrees),
+      [rotationDegrees, onRotationChange],
+    );
 
     const frameStyle =
-      rotation % 180 === 0 ? styles.portraitFrame : styles.landscapeFrame;
+      rotationDegrees % 180 === 0
+        ? styles.portraitFrame
+        : styles.landscapeFrame;
     return (
       <View
         testID={isActive ? `${position}-camera-running` : 'camera-stopped'}
@@ -36,7 +43,10 @@ export function createFakeCameraPreview(
         {previewUri !== null && state === 'ready' && (
           <Image
             source={{ uri: previewUri }}
-            style={[frameStyle, { transform: [{ rotate: `${rotation}deg` }] }]}
+            style={[
+              frameStyle,
+              { transform: [{ rotate: `${rotationDegrees}deg` }] },
+            ]}
           />
         )}
       </View>

@@ -4,7 +4,11 @@ import {
   IMAGE_FORMAT_JPEG,
   IMAGE_FORMAT_PNG,
 } from 'src/imaging/skiaEnums';
-import { encodeSurface, loadImage, runOnSurface } from 'src/imaging/skiaImages';
+import {
+  encodeSurface,
+  runOnSurface,
+  runWithImage,
+} from 'src/imaging/skiaImages';
 import type { Graphics, ImageResizer } from 'src/types';
 import { decodeBase64 } from './base64';
 import type { FakeDisk } from './disk';
@@ -18,9 +22,8 @@ export function createFakeImageResizer(
   graphics: Graphics,
 ): ImageResizer {
   return {
-    async resizeImage(path, { maxSize, format, quality }) {
-      const image = await loadImage(graphics, path);
-      try {
+    resizeImage: (path, { maxSize, format, quality }) =>
+      runWithImage(graphics, path, image => {
         const scale = Math.min(
           1,
           maxSize.width / image.width(),
@@ -57,9 +60,6 @@ export function createFakeImageResizer(
           path: writeTemporaryFile(disk, bytes),
           sizeBytes: bytes.length,
         };
-      } finally {
-        image.dispose();
-      }
-    },
+      }),
   };
 }

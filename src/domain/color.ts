@@ -12,8 +12,8 @@ export function formatHexColor(color: Rgb): string {
   return `#${digits.join('').toUpperCase()}`;
 }
 
-/** The angle on the colour wheel in degrees: 0 is red, 120 green and 240 blue. */
-export function getHue([red, green, blue]: Rgb): number {
+/** The angle on the colour wheel: 0 is red, 120 green and 240 blue. */
+export function getHueDegrees([red, green, blue]: Rgb): number {
   const radians = Math.atan2(
     Math.sqrt(3) * (green - blue),
     2 * red - green - blue,

@@ -1,6 +1,7 @@
 import type { Size } from 'src/types';
 import { readUint16, readUint32 } from './binaryString';
 import {
+  ICC_PROFILE_MARKER,
   JPEG_SIGNATURE,
   readJpegSegments,
   START_OF_SCAN_MARKER,
@@ -10,7 +11,6 @@ const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 /** The length, type and CRC fields of a chunk. */
 const PNG_CHUNK_OVERHEAD = 12;
 const JPEG_EXIF_MARKER = 0xe1;
-const JPEG_COLOR_PROFILE_MARKER = 0xe2;
 const JPEG_END_OF_IMAGE = '\xff\xd9';
 /** SOF0 to SOF15; 0xC4, 0xC8 and 0xCC are other segments. */
 const JPEG_FRAME_MARKERS = [
@@ -85,7 +85,7 @@ function hasJpegSegment(bytes: string, marker: number): boolean {
 function hasColorProfile(bytes: string): boolean {
   return bytes.startsWith(PNG_SIGNATURE)
     ? hasPngChunk(bytes, 'iCCP') || hasPngChunk(bytes, 'cICP')
-    : hasJpegSegment(bytes, JPEG_COLOR_PROFILE_MARKER);
+    : hasJpegSegment(bytes, ICC_PROFILE_MARKER);
 }
 
 /** True when a PNG or JPEG has EXIF data, which can rotate it. */

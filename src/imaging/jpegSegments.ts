@@ -6,7 +6,8 @@ export const START_OF_SCAN_MARKER = 0xda;
 const START_OF_IMAGE = '\xff\xd8';
 const MARKER_PREFIX = 0xff;
 const APP1 = '\xff\xe1';
-const APP2_MARKER = 0xe2;
+/** APP2, which other metadata also uses. */
+export const ICC_PROFILE_MARKER = 0xe2;
 const SEGMENT_HEADER_LENGTH = 4;
 /** 6 kB. Skia writes its ICC profile, of under 1 kB, directly after the JFIF segment. */
 const ENCODER_HEADER_BASE64_LENGTH = 8192;
@@ -47,7 +48,7 @@ export function extractIccSegments(bytes: string): string {
   return readJpegSegments(bytes)
     .filter(
       ({ marker, start }) =>
-        marker === APP2_MARKER &&
+        marker === ICC_PROFILE_MARKER &&
         bytes.startsWith('ICC_PROFILE\0', start + SEGMENT_HEADER_LENGTH),
     )
     .map(({ start, end }) => bytes.slice(start, end))

@@ -39,15 +39,15 @@ export async function loadImage(
   return createImage(graphics.skia, await graphics.loadImageData(path));
 }
 
-/** Passes the image at `path` to `consume`, then disposes it. */
+/** Passes the image at `path` to `processImage`, then disposes it. */
 export async function runWithImage<T>(
   graphics: Graphics,
   path: string,
-  consume: (image: SkImage) => T | Promise<T>,
+  processImage: (image: SkImage) => T | Promise<T>,
 ): Promise<T> {
   const image = await loadImage(graphics, path);
   try {
-    return await consume(image);
+    return await processImage(image);
   } finally {
     image.dispose();
   }
@@ -139,11 +139,11 @@ export function fillRect(
   canvas: SkCanvas,
   rect: Rect,
   color: string,
-  cornerRadius: number = 0,
+  cornerRadiusPx: number = 0,
 ): void {
   const paint = skia.Paint();
   paint.setAntiAlias(true);
   paint.setColor(skia.Color(color));
-  canvas.drawRRect({ rect, rx: cornerRadius, ry: cornerRadius }, paint);
+  canvas.drawRRect({ rect, rx: cornerRadiusPx, ry: cornerRadiusPx }, paint);
   paint.dispose();
 }

@@ -17,7 +17,7 @@ export interface CameraPreviewProps {
   position: CameraPosition;
   isActive: boolean;
   onStatusChange: (status: CameraStatus) => void;
-  onRotationChange: (rotation: UiRotation) => void;
+  onRotationChange: (rotationDegrees: UiRotation) => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,7 +1,7 @@
 import {
   formatHexColor,
   getContrastRatio,
-  getHue,
+  getHueDegrees,
   parseHexColor,
 } from 'src/domain/color';
 
@@ -31,5 +31,5 @@ it.each([
   ['#008000', 120],
   ['#0000FF', 240],
 ])('gives %s a hue of %d degrees', (color, expected) => {
-  expect(getHue(parseHexColor(color))).toBeCloseTo(expected);
+  expect(getHueDegrees(parseHexColor(color))).toBeCloseTo(expected);
 });

@@ -82,7 +82,7 @@ test.describe('the app page', () => {
     await expect
       .poll(() =>
         page.evaluate(
-          () => window.preview.fakes.camera.device.getState().rotation,
+          () => window.preview.fakes.camera.device.getState().rotationDegrees,
         ),
       )
       .toBe(90);

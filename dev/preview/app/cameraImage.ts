@@ -70,7 +70,7 @@ export function setCameraImage(
     if (isLatestImage) {
       camera.device.setState({
         previewUri: getBlobUrl(jpegBytes),
-        rotation: isLandscape ? 90 : 0,
+        rotationDegrees: isLandscape ? 90 : 0,
       });
     }
   });

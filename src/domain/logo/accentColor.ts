@@ -1,7 +1,7 @@
 import {
   formatHexColor,
   getContrastRatio,
-  getHue,
+  getHueDegrees,
   type Rgb,
 } from 'src/domain/color';
 import { NEUTRAL_ACCENT_COLOR } from './logoRules';
@@ -47,7 +47,9 @@ function isSaturated([red, green, blue]: Rgb): boolean {
 }
 
 function getHueKey(color: Rgb): number {
-  return Math.round((getHue(color) / 360) * HUE_BIN_COUNT) % HUE_BIN_COUNT;
+  return (
+    Math.round((getHueDegrees(color) / 360) * HUE_BIN_COUNT) % HUE_BIN_COUNT
+  );
 }
 
 function getShadeKey(color: Rgb): number {
@@ -57,7 +59,7 @@ function getShadeKey(color: Rgb): number {
   );
 }
 
-function findFullestBin(colors: Rgb[], getKey: (color: Rgb) => number): Rgb[] {
+function findLargestBin(colors: Rgb[], getKey: (color: Rgb) => number): Rgb[] {
   const bins = new Map<number, Rgb[]>();
   for (const color of colors) {
     const key = getKey(color);
@@ -72,14 +74,14 @@ function findFullestBin(colors: Rgb[], getKey: (color: Rgb) => number): Rgb[] {
 
 /** Returns the most common shade of the most common hue, so that a gradient counts as one colour. */
 function findDominantColor(colors: Rgb[]): Rgb {
-  const fullestBin = findFullestBin(
-    findFullestBin(colors, getHueKey),
+  const largestBin = findLargestBin(
+    findLargestBin(colors, getHueKey),
     getShadeKey,
   );
   const getMeanChannel = (index: number): number =>
     Math.round(
-      fullestBin.reduce((sum, color) => sum + color[index], 0) /
-        fullestBin.length,
+      largestBin.reduce((sum, color) => sum + color[index], 0) /
+        largestBin.length,
     );
   return [getMeanChannel(0), getMeanChannel(1), getMeanChannel(2)];
 }

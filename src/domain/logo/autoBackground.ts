@@ -51,13 +51,13 @@ function readSolidColor(
 /** Returns the colours of the pixels that touch a much more transparent pixel or the image's edge. */
 function collectOutlineColors(pixels: Pixels): Rgb[] {
   const { data, width, height } = pixels;
-  const minStep = findMaxAlpha(pixels) * MIN_OUTLINE_STEP_FRACTION;
+  const minAlphaStep = findMaxAlpha(pixels) * MIN_OUTLINE_STEP_FRACTION;
   const rowLength = width * BYTES_PER_PIXEL;
   const colors: Rgb[] = [];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const alphaOffset = y * rowLength + x * BYTES_PER_PIXEL + ALPHA_OFFSET;
-      const maxNeighborAlpha = data[alphaOffset] - minStep;
+      const maxNeighborAlpha = data[alphaOffset] - minAlphaStep;
       if (maxNeighborAlpha < 0) {
         continue;
       }

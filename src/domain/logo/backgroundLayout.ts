@@ -11,14 +11,14 @@ const FRAME_WIDTH_TO_PADDING = 0.4;
 
 export interface BackgroundLayout {
   size: Size;
-  padding: number;
+  paddingPx: number;
   logoRect: Rect;
 }
 
 export interface BackgroundFill {
   rect: Rect;
   color: string;
-  cornerRadius: number;
+  cornerRadiusPx: number;
 }
 
 /**
@@ -26,38 +26,39 @@ export interface BackgroundFill {
  * lengths are whole pixels, because Skia does not anti-alias the edges of the logo's image.
  */
 export function getBackgroundLayout(logoSize: Size): BackgroundLayout {
-  const longEdge = Math.max(logoSize.width, logoSize.height);
-  const unscaledPadding =
+  const longEdgePx = Math.max(logoSize.width, logoSize.height);
+  const unscaledPaddingPx =
     PADDING_FRACTION * Math.sqrt(logoSize.width * logoSize.height);
-  const padding = Math.round(
-    (unscaledPadding * LOGO_LONG_EDGE_PX) / (longEdge + 2 * unscaledPadding),
+  const paddingPx = Math.round(
+    (unscaledPaddingPx * LOGO_LONG_EDGE_PX) /
+      (longEdgePx + 2 * unscaledPaddingPx),
   );
   const { width, height } = scalePixelSize(
     logoSize,
-    (LOGO_LONG_EDGE_PX - 2 * padding) / longEdge,
+    (LOGO_LONG_EDGE_PX - 2 * paddingPx) / longEdgePx,
   );
   return {
-    size: { width: width + 2 * padding, height: height + 2 * padding },
-    padding,
-    logoRect: { x: padding, y: padding, width, height },
+    size: { width: width + 2 * paddingPx, height: height + 2 * paddingPx },
+    paddingPx,
+    logoRect: { x: paddingPx, y: paddingPx, width, height },
   };
 }
 
 /** Returns the rounded rectangles to draw behind the logo, from back to front. */
 export function getBackgroundFills(
-  { size, padding }: BackgroundLayout,
+  { size, paddingPx }: BackgroundLayout,
   background: 'light' | 'dark',
   margin: Margin | null,
 ): BackgroundFill[] {
-  const createFill = (color: string, inset: number = 0): BackgroundFill => ({
+  const createFill = (color: string, insetPx: number = 0): BackgroundFill => ({
     rect: {
-      x: inset,
-      y: inset,
-      width: size.width - 2 * inset,
-      height: size.height - 2 * inset,
+      x: insetPx,
+      y: insetPx,
+      width: size.width - 2 * insetPx,
+      height: size.height - 2 * insetPx,
     },
     color,
-    cornerRadius: padding * CORNER_RADIUS_TO_PADDING - inset,
+    cornerRadiusPx: paddingPx * CORNER_RADIUS_TO_PADDING - insetPx,
   });
   if (margin?.kind !== 'white') {
     return [createFill(LOGO_BACKGROUND_COLORS[background])];
@@ -69,6 +70,6 @@ export function getBackgroundFills(
     ? [createFill(marginColor)]
     : [
         createFill(LOGO_BACKGROUND_COLORS.dark),
-        createFill(marginColor, padding * FRAME_WIDTH_TO_PADDING),
+        createFill(marginColor, paddingPx * FRAME_WIDTH_TO_PADDING),
       ];
 }

@@ -2,11 +2,11 @@ import type { Rect } from 'src/types';
 import { INTENSITY_READERS, type Margin } from './margins';
 import { BYTES_PER_PIXEL, type Pixels } from './pixels';
 
-// Stray pixels are few, a negligible part of the content, and far from the rest of it.
+// Outlier pixels are few, a negligible part of the content, and far from the rest of it.
 // A full stop or a trademark sign is close, so it stays.
-const MAX_STRAY_WEIGHT = 12 * 255;
-const MAX_STRAY_WEIGHT_FRACTION = 0.002;
-const MIN_STRAY_GAP_FRACTION = 0.08;
+const MAX_OUTLIER_WEIGHT = 12 * 255;
+const MAX_OUTLIER_WEIGHT_FRACTION = 0.002;
+const MIN_OUTLIER_GAP_FRACTION = 0.08;
 
 /** Consecutive rows or columns. `end` is exclusive. */
 interface Span {
@@ -55,36 +55,36 @@ function findContentSpans(weights: number[]): ContentSpan[] {
   return spans;
 }
 
-/** Returns the extent of the spans that weigh too much to be stray pixels. */
+/** Returns the extent of the spans that weigh too much to be outliers. */
 function findMainSpan(spans: ContentSpan[]): Span {
   const totalWeight = spans.reduce((sum, span) => sum + span.weight, 0);
-  const maxStrayWeight = Math.min(
-    MAX_STRAY_WEIGHT,
-    totalWeight * MAX_STRAY_WEIGHT_FRACTION,
+  const maxOutlierWeight = Math.min(
+    MAX_OUTLIER_WEIGHT,
+    totalWeight * MAX_OUTLIER_WEIGHT_FRACTION,
   );
-  const mainSpans = spans.filter(span => span.weight > maxStrayWeight);
+  const mainSpans = spans.filter(span => span.weight > maxOutlierWeight);
   return {
     start: mainSpans[0].start,
     end: mainSpans[mainSpans.length - 1].end,
   };
 }
 
-function addNearbySpans(mainSpan: Span, spans: Span[], maxGap: number): Span {
+function addNearbySpans(mainSpan: Span, spans: Span[], maxGapPx: number): Span {
   let { start, end } = mainSpan;
   for (const span of spans) {
-    if (span.start - end <= maxGap) {
+    if (span.start - end <= maxGapPx) {
       end = Math.max(end, span.end);
     }
   }
   for (const span of [...spans].reverse()) {
-    if (start - span.end <= maxGap) {
+    if (start - span.end <= maxGapPx) {
       start = Math.min(start, span.start);
     }
   }
   return { start, end };
 }
 
-/** Returns the smallest rectangle around the content, without stray pixels, or null for a blank image. */
+/** Returns the smallest rectangle around the content, without outliers, or null for a blank image. */
 export function findContentBounds(pixels: Pixels, margin: Margin): Rect | null {
   const { columnWeights, rowWeights } = sumWeights(pixels, margin);
   const columnSpans = findContentSpans(columnWeights);
@@ -95,13 +95,13 @@ export function findContentBounds(pixels: Pixels, margin: Margin): Rect | null {
 
   const mainColumns = findMainSpan(columnSpans);
   const mainRows = findMainSpan(rowSpans);
-  const mainLongEdge = Math.max(
+  const mainLongEdgePx = Math.max(
     mainColumns.end - mainColumns.start,
     mainRows.end - mainRows.start,
   );
-  const maxGap = mainLongEdge * MIN_STRAY_GAP_FRACTION;
-  const columns = addNearbySpans(mainColumns, columnSpans, maxGap);
-  const rows = addNearbySpans(mainRows, rowSpans, maxGap);
+  const maxGapPx = mainLongEdgePx * MIN_OUTLIER_GAP_FRACTION;
+  const columns = addNearbySpans(mainColumns, columnSpans, maxGapPx);
+  const rows = addNearbySpans(mainRows, rowSpans, maxGapPx);
   return {
     x: columns.start,
     y: rows.start,

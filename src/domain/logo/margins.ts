@@ -34,16 +34,16 @@ export const INTENSITY_READERS: Record<
     (data[offset + ALPHA_OFFSET] / 255),
 };
 
-function getBorderInset({ width, height }: Pixels): number {
-  const inset = Math.max(width, height) * BORDER_INSET_FRACTION;
-  return Math.floor(Math.min(inset, width / 4, height / 4));
+function getBorderInsetPx({ width, height }: Pixels): number {
+  const insetPx = Math.max(width, height) * BORDER_INSET_FRACTION;
+  return Math.floor(Math.min(insetPx, width / 4, height / 4));
 }
 
 function hasTransparency(pixels: Pixels): boolean {
   const { data, width, height } = pixels;
-  const inset = getBorderInset(pixels);
-  for (let y = inset; y < height - inset; y++) {
-    for (let x = inset; x < width - inset; x++) {
+  const insetPx = getBorderInsetPx(pixels);
+  for (let y = insetPx; y < height - insetPx; y++) {
+    for (let x = insetPx; x < width - insetPx; x++) {
       const alpha = data[(y * width + x) * BYTES_PER_PIXEL + ALPHA_OFFSET];
       if (alpha < MIN_OPAQUE_ALPHA) {
         return true;
@@ -56,9 +56,9 @@ function hasTransparency(pixels: Pixels): boolean {
 /** Returns the offsets of the border's empty pixels, or none when they are too few to be a margin. */
 function sampleMargin(pixels: Pixels, kind: Margin['kind']): number[] {
   const { data, width, height } = pixels;
-  const inset = getBorderInset(pixels);
-  const columns = [inset, width - 1 - inset];
-  const rows = [inset, height - 1 - inset];
+  const insetPx = getBorderInsetPx(pixels);
+  const columns = [insetPx, width - 1 - insetPx];
+  const rows = [insetPx, height - 1 - insetPx];
   const getOffset = (x: number, y: number): number =>
     (y * width + x) * BYTES_PER_PIXEL;
   const isEmpty = (offset: number): boolean =>
@@ -66,7 +66,7 @@ function sampleMargin(pixels: Pixels, kind: Margin['kind']): number[] {
   const getEmptyFraction = (offsets: number[]): number =>
     offsets.filter(isEmpty).length / offsets.length;
   const listPositions = (length: number): number[] =>
-    Array.from({ length: length - 2 * inset }, (_, index) => inset + index);
+    Array.from({ length: length - 2 * insetPx }, (_, index) => insetPx + index);
 
   const horizontalSides = rows.map(y =>
     listPositions(width).map(x => getOffset(x, y)),

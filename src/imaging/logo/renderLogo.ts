@@ -40,8 +40,8 @@ function renderOnBackground(
   return runOnSurface(skia, size, surface => {
     const canvas = surface.getCanvas();
     canvas.clear(skia.Color(CORNER_COLOR));
-    for (const { rect, color, cornerRadius } of fills) {
-      fillRect(skia, canvas, rect, color, cornerRadius);
+    for (const { rect, color, cornerRadiusPx } of fills) {
+      fillRect(skia, canvas, rect, color, cornerRadiusPx);
     }
     drawImageSmoothly(canvas, image, logoRect);
     return {

@@ -59,11 +59,11 @@ function getPixelRect(
   { width, height }: Size,
   outsetFraction: number = 0,
 ): Rect {
-  const outset = Math.ceil(outsetFraction * Math.max(width, height));
-  const x = Math.max(0, Math.round(region.x * width) - outset);
-  const y = Math.max(0, Math.round(region.y * height) - outset);
-  const right = Math.round((region.x + region.width) * width) + outset;
-  const bottom = Math.round((region.y + region.height) * height) + outset;
+  const outsetPx = Math.ceil(outsetFraction * Math.max(width, height));
+  const x = Math.max(0, Math.round(region.x * width) - outsetPx);
+  const y = Math.max(0, Math.round(region.y * height) - outsetPx);
+  const right = Math.round((region.x + region.width) * width) + outsetPx;
+  const bottom = Math.round((region.y + region.height) * height) + outsetPx;
   return {
     x,
     y,

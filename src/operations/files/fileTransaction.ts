@@ -13,11 +13,12 @@ function selectUnreferencedPaths(
   paths: RelativePath[],
 ): RelativePath[] {
   // removePath is recursive, so a damaged path such as '' would remove a whole directory.
-  const candidates = new Set<RelativePath | null>(
+  const removablePaths = new Set<RelativePath | null>(
     paths.filter(isStoredFilePath),
   );
-  const keepPath = (path: RelativePath | null): boolean =>
-    candidates.delete(path);
+  function keepPath(path: RelativePath | null): void {
+    removablePaths.delete(path);
+  }
 
   const { logoUri, logoSourceUri } = stores.settings.get();
   [logoUri, logoSourceUri].forEach(keepPath);
@@ -29,7 +30,7 @@ function selectUnreferencedPaths(
     // Logos are the only files that records share, so an unreadable record may refer to any of them.
     paths.filter(isLogoPath).forEach(keepPath);
   }
-  return paths.filter(path => candidates.has(path));
+  return paths.filter(path => removablePaths.has(path));
 }
 
 /** The entry only prevents unreferenced files, so its failure must not stop a deletion on a full disk. */
@@ -68,7 +69,7 @@ async function closeJournalEntry(
 }
 
 /**
- * Runs `change`, which writes new files first and records last, then removes each of `paths` that
+ * Runs `applyChange`, which writes new files first and records last, then removes each of `paths` that
  * no record refers to: the replaced files after a success, the new files after a failure. `paths`
  * are journalled first, so the next launch does the same after a crash. No other code removes a
  * file from the document directory.
@@ -76,7 +77,7 @@ async function closeJournalEntry(
 export async function runFileTransaction<T>(
   context: AppContext,
   paths: (RelativePath | null)[],
-  change: () => T | Promise<T>,
+  applyChange: () => T | Promise<T>,
 ): Promise<T> {
   const entryId = context.services.createId();
   const distinctPaths = Array.from(new Set(paths)).filter(
@@ -84,7 +85,7 @@ export async function runFileTransaction<T>(
   );
   openJournalEntry(context, entryId, distinctPaths);
   try {
-    return await change();
+    return await applyChange();
   } finally {
     await closeJournalEntry(context, entryId, distinctPaths);
   }

@@ -27,13 +27,13 @@ function runWithScaledCopy<T>(
   context: AppContext,
   file: LogoFile,
   scale: number,
-  consume: (image: SkImage) => T | Promise<T>,
+  processImage: (image: SkImage) => T | Promise<T>,
 ): Promise<T> {
   return runWithResizedImage(
     context,
     file.path,
     { maxSize: getCopyMaxSize(file, scale), format: 'png', quality: 100 },
-    copy => runWithImage(context.services.graphics, copy.path, consume),
+    copy => runWithImage(context.services.graphics, copy.path, processImage),
   );
 }
 

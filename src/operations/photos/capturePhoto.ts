@@ -52,18 +52,18 @@ async function saveOriginal(
   }
 }
 
-/** Looks up the address while the picture is taken, and applies it once `saving` has written the record. */
+/** Looks up the address while the picture is taken, and applies it once `savePromise` has written the record. */
 async function resolveCaptureAddress(
   context: AppContext,
   content: StampContent,
-  saving: Promise<unknown>,
+  savePromise: Promise<unknown>,
 ): Promise<void> {
   const cacheKey = getPhotoCacheKey(content);
   if (content.addressState !== 'pending' || cacheKey === null) {
     return;
   }
   const result = await context.addressLookup.lookUpAddress(cacheKey);
-  await Promise.allSettled([saving]);
+  await Promise.allSettled([savePromise]);
   applyAddressResult(context, cacheKey, result);
 }
 
@@ -78,17 +78,17 @@ export function capturePhoto(
   const { clock, logger } = context.services;
   return context.singleFlight.run('capturePhoto', async () => {
     const content = snapshotStampContent(context);
-    const saving = runWithFreeSpace(context, CAPTURE_FREE_BYTES, () =>
+    const savePromise = runWithFreeSpace(context, CAPTURE_FREE_BYTES, () =>
       saveOriginal(context, content, flashMode),
     );
     const addressOrTimeout = Promise.race([
-      resolveCaptureAddress(context, content, saving).catch(error =>
+      resolveCaptureAddress(context, content, savePromise).catch(error =>
         logger.logError('The address of a new photo was not stored', error),
       ),
       waitForDelay(clock, ADDRESS_TIMEOUT_MS),
     ]);
 
-    const unstampedPhoto = await saving;
+    const unstampedPhoto = await savePromise;
     const photoId = unstampedPhoto.id;
     await createThumbnail(context, photoId);
     await addressOrTimeout;

@@ -23,15 +23,15 @@ beforeEach(async () => {
 it.each([
   ['resolves', async () => {}],
   ['rejects', () => Promise.reject(new Error('EIO'))],
-])('removes the copy when consume %s', async (_name, consume) => {
+])('removes the copy when processImage %s', async (_name, processImage) => {
   await Promise.allSettled([
-    runWithResizedImage(context, SOURCE_PATH, OPTIONS, consume),
+    runWithResizedImage(context, SOURCE_PATH, OPTIONS, processImage),
   ]);
 
   expect(listFilePaths(context)).toEqual([SOURCE_PATH]);
 });
 
-it('resolves with the result of consume when the copy cannot be removed', async () => {
+it('resolves with the result of processImage when the copy cannot be removed', async () => {
   context.services.fileSystem.removePath = () =>
     Promise.reject(new Error('EIO'));
 

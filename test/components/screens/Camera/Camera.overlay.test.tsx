@@ -91,7 +91,7 @@ it('turns with a phone that is held in landscape', async () => {
   await renderApp(context);
 
   await applyChange(() =>
-    context.services.camera.device.setState({ rotation: 90 }),
+    context.services.camera.device.setState({ rotationDegrees: 90 }),
   );
 
   expect(getStyle('live-stamp')).toMatchObject({

@@ -12,14 +12,14 @@ import { useLocationSnapshot } from '../useLocationSnapshot';
 
 interface LiveStampProps {
   frameSize: Size;
-  rotation: UiRotation;
+  rotationDegrees: UiRotation;
   isVisible: boolean;
 }
 
 /** Shows the stamp that a shutter press would draw now, turned the way that the phone is held. */
 export default function LiveStamp({
   frameSize,
-  rotation,
+  rotationDegrees,
   isVisible,
 }: LiveStampProps): ReactElement {
   const context = useAppContext();
@@ -47,7 +47,7 @@ export default function LiveStamp({
       : { ...content, address, addressState: 'resolved' },
   );
   const photoSize =
-    rotation % 180 === 0
+    rotationDegrees % 180 === 0
       ? frameSize
       : { width: frameSize.height, height: frameSize.width };
 
@@ -55,7 +55,10 @@ export default function LiveStamp({
     <View style={styles.container}>
       <View
         testID="live-stamp"
-        style={[photoSize, { transform: [{ rotate: `${rotation}deg` }] }]}
+        style={[
+          photoSize,
+          { transform: [{ rotate: `${rotationDegrees}deg` }] },
+        ]}
       >
         <StampOverlay
           lines={lines}

@@ -46,7 +46,7 @@ export default function Viewfinder({
   onStatusChange,
 }: ViewfinderProps): ReactElement {
   const { CameraPreview } = useAppContext().services.views;
-  const [rotation, setRotation] = useState<UiRotation>(0);
+  const [rotationDegrees, setRotationDegrees] = useState<UiRotation>(0);
   const [retryCount, setRetryCount] = useState(0);
   const stateMessage = STATE_MESSAGES[status.state];
 
@@ -57,7 +57,7 @@ export default function Viewfinder({
         position={position}
         isActive={isVisible}
         onStatusChange={onStatusChange}
-        onRotationChange={setRotation}
+        onRotationChange={setRotationDegrees}
         style={StyleSheet.absoluteFill}
       />
       {stateMessage ? (
@@ -79,7 +79,7 @@ export default function Viewfinder({
         <>
           <LiveStamp
             frameSize={size}
-            rotation={rotation}
+            rotationDegrees={rotationDegrees}
             isVisible={isVisible}
           />
           <ViewfinderWarnings
