@@ -26,7 +26,11 @@ function findRow(page: Page, photoNumber: number): Locator {
 
 /** Presses the first row's handle until the drag starts, which enlarges the row. Returns the pointer's x coordinate. */
 async function startDraggingFirstRow(page: Page): Promise<number> {
-  const handle = page.getByTestId('drag-handle').first();
+  // The list ignores presses until it has measured its rows and positioned them absolutely.
+  const handle = page
+    .locator('[style*="position: absolute"]', { hasNot: findRow(page, 2) })
+    .getByTestId('drag-handle')
+    .first();
   await handle.hover();
   const { x } = await getCenter(handle);
   const initialWidth = await getWidth(findRow(page, 1));

@@ -65,7 +65,7 @@ const STEPS: NavigationStep[] = [
   },
   {
     screenName: 'Reports',
-    taps: ['Back', 'Back', 'Back', 'Reports'],
+    taps: ['Back', 'Back', 'Discard', 'Back', 'Reports'],
     lastControl: 'Options for Weekly site progress',
   },
   {
