@@ -10,7 +10,7 @@ const CONTROL_SELECTOR =
   '[tabindex], button, input, textarea, [role=button], [role=checkbox]';
 // Photos and PDF pages keep their own colours in every theme.
 const HIDE_IMAGES_CSS =
-  'img, canvas, [style*="background-image"] { visibility: hidden; }';
+  'img, [role=img][aria-label^="Page "], [style*="background-image"] { visibility: hidden; }';
 
 interface Control {
   role: string;
