@@ -15,7 +15,6 @@ import {
 } from '../skiaEnums';
 import {
   createRect,
-  createSurface,
   encodeSurface,
   fillRect,
   getImageSize,
@@ -24,6 +23,7 @@ import {
 import { drawStampBand } from './drawStampBand';
 import { createScaledLogoCache, type ScaledLogo } from './scaledLogoCache';
 import { createStampFonts, type StampFonts } from './stampFonts';
+import { createSurfaceCache } from './surfaceCache';
 
 export const JPEG_QUALITY = 90;
 /** Cameras write the ICC profile after EXIF and XMP segments of at most 64 kB each. */
@@ -48,21 +48,8 @@ export function createStampRenderer({
 }: Services): StampRenderer {
   const { skia } = graphics;
   const logoCache = createScaledLogoCache(graphics);
+  const surfaceCache = createSurfaceCache(skia);
   let cachedFonts: StampFonts | null = null;
-  let cachedSurface: SkSurface | null = null;
-
-  /**
-   * On a phone, dispose() frees a surface only once its canvas is garbage collected, which can be
-   * many photos later. So one surface is reused, and it grows to hold both orientations.
-   */
-  function getSurface(size: Size): SkSurface {
-    const width = Math.max(size.width, cachedSurface?.width() ?? 0);
-    const height = Math.max(size.height, cachedSurface?.height() ?? 0);
-    if (cachedSurface?.width() !== width || cachedSurface.height() !== height) {
-      cachedSurface = createSurface(skia, { width, height });
-    }
-    return cachedSurface;
-  }
 
   function drawImages(
     surface: SkSurface,
@@ -105,7 +92,7 @@ export function createStampRenderer({
             : await logoCache.getScaledLogo(logoPath, size);
         const originalIccSegments = await readIccSegments(originalPath);
 
-        const surface = getSurface(size);
+        const surface = surfaceCache.getSurface(size);
         drawImages(surface, size, original, logo);
         drawStampBand(skia, surface.getCanvas(), cachedFonts, lines, size);
 
