@@ -53,12 +53,12 @@ addScenario(
 addScenario(
   'settings',
   { hasSampleData: true },
-  async ({ findText, tapControl, captureState }) => {
+  async ({ findControl, findText, tapControl, captureState }) => {
     await tapControl('Settings');
     await captureState('profile', 'Inspector name');
     await tapControl('Note');
     await tapControl('Altitude');
-    await findText('Date and time').scrollIntoViewIfNeeded();
+    await findControl('Date and time').evaluate(row => row.scrollIntoView());
     await captureState('switches');
     await findText('Waystamp').scrollIntoViewIfNeeded();
     await captureState('formats-and-data');
