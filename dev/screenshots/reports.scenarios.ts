@@ -163,3 +163,25 @@ addScenario(
     await captureState('no-photos-left');
   },
 );
+
+addScenario(
+  'warnings',
+  { hasSampleData: true, panel: { network: 'offline', fix: 'mocked' } },
+  async ({ page, tapControl, typeText, captureState }) => {
+    await captureState('mocked-fix', 'Simulated');
+    await updateAllPhotos(page, {
+      lat: 51.5,
+      address: null,
+      addressState: 'pending',
+    });
+    await tapControl('Gallery');
+    await tapControl('Select');
+    await tapControl('Select day: Today');
+    await typeText('Search notes and addresses', 'mast');
+    await tapControl('Delete selected photos');
+    await captureState('delete-hidden-photos', 'hidden by your search');
+    await tapControl('Cancel');
+    await tapControl('Create report');
+    await captureState('pending-addresses', 'will show “Address pending”');
+  },
+);
