@@ -4,7 +4,7 @@ import { createAppContext } from 'src/operations/appContext';
 import { importLogo } from 'src/operations/logo/importLogo';
 import { saveLogo } from 'src/operations/logo/storedLogo';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { generateReport } from 'src/operations/reports/generateReport';
 import { prepareApp } from 'src/operations/startApp';
 import { startLocationTracking } from 'src/operations/startLocationTracking';

@@ -2,7 +2,8 @@ import { getStampChange } from 'src/domain/stamp/stampLines';
 import { requestPermission } from 'src/operations/permissions';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
-import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
+import { getPhoto } from 'src/operations/photos/updatePhoto';
 import {
   launchWithDeviceState,
   restoreConnection,

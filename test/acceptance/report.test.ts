@@ -1,6 +1,6 @@
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { generateReport } from 'src/operations/reports/generateReport';
 import { shareReport } from 'src/operations/reports/shareReport';
 import { getReport } from 'src/operations/reports/updateReport';

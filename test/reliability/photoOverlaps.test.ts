@@ -5,7 +5,7 @@ import {
   restampPhoto,
   runWithCurrentStamp,
 } from 'src/operations/photos/restampPhoto';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { createFakeDisk } from '../../dev/fakes/disk';
 import { startPausedJob } from '../support/pausedCalls';
 import {

@@ -1,4 +1,4 @@
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { createFakeDisk } from '../../dev/fakes/disk';
 import { startPausedJob } from '../support/pausedCalls';
 import {

@@ -1,5 +1,5 @@
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { deleteReport } from 'src/operations/reports/deleteReport';
 import { createFakeDisk } from '../../dev/fakes/disk';
 import { startPausedJob } from '../support/pausedCalls';

@@ -1,5 +1,5 @@
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { createFakeDisk } from '../../dev/fakes/disk';
 import { createSeed, launchAppFromDisk } from '../support/seededApp';
 

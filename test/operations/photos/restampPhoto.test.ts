@@ -5,7 +5,8 @@ import {
   restampPhoto,
 } from 'src/operations/photos/restampPhoto';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
-import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
+import { getPhoto } from 'src/operations/photos/updatePhoto';
 import { POSITION_B, setDevicePosition } from '../../support/deviceState';
 import { readStoredFile } from '../../support/disk';
 import { generateTestReport } from '../../support/reports';

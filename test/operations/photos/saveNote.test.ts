@@ -2,7 +2,8 @@ import { getStampChange } from 'src/domain/stamp/stampLines';
 import { createAppContext } from 'src/operations/appContext';
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
-import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
+import { getPhoto } from 'src/operations/photos/updatePhoto';
 import { createTestContext } from '../../support/testContext';
 
 let context;

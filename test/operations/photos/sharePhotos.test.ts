@@ -1,6 +1,7 @@
 import { groupPhotosByDay } from 'src/domain/gallery/photoDays';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
-import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
+import { getPhoto } from 'src/operations/photos/updatePhoto';
 import { CancelledError } from 'src/types';
 import { readStoredFile } from '../../support/disk';
 import { createSolidJpeg } from '../../support/images';

@@ -1,4 +1,5 @@
-import { getPhoto, saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
+import { getPhoto } from 'src/operations/photos/updatePhoto';
 import { generateReport } from 'src/operations/reports/generateReport';
 import { readStoredFile } from '../../support/disk';
 import { printPages } from '../../support/pdfReports';

@@ -1,6 +1,6 @@
 import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { getReport } from 'src/operations/reports/updateReport';
 import { readStoredFile } from '../../support/disk';
 import { seedPhoto } from '../../support/photoRecords';

@@ -4,7 +4,7 @@ import { capturePhoto } from 'src/operations/photos/capturePhoto';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
 import { restampPhoto } from 'src/operations/photos/restampPhoto';
 import { sharePhotos } from 'src/operations/photos/sharePhotos';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { deleteReport } from 'src/operations/reports/deleteReport';
 import { createLogoPng } from '../../support/logoImages';
 import { setLogo } from '../../support/logos';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getErrorMessage } from 'src/domain/errorMessages';
 import { useAppContext } from 'src/hooks';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import type { Photo } from 'src/types';
 
 interface Note {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { removeStoredFile } from '../../../support/disk';
 import { pauseNextCall } from '../../../support/pausedCalls';
 import {

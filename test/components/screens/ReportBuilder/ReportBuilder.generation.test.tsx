@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   applyChange,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deletePhotos } from 'src/operations/photos/deletePhotos';
-import { saveNote } from 'src/operations/photos/updatePhoto';
+import { saveNote } from 'src/operations/photos/saveNote';
 import { pauseNextCall } from '../../../support/pausedCalls';
 import {
   fireViewEvent,
